@@ -1,0 +1,111 @@
+import meanBy from "lodash/meanBy";
+
+import {
+  createPairHistory,
+  recordMatchups,
+  resetPartnersIfComplete,
+} from "@/lib/pairing/pairHistory";
+import { recordParticipation } from "@/lib/pairing/selection";
+import type { Mode, PairHistory, PairingPlayer, PairMatrix } from "@/lib/pairing/types";
+
+import { convertRoundsToLineups } from "./lineups";
+import { filterActivePlayers, filterPlayersById } from "./players";
+import { listRoundPlayerIds } from "./rounds";
+import type { Player, Session } from "./schema";
+
+export interface PlayerCounters extends Player, PairingPlayer {
+  /** The part of `rested` that was added on a late arrival or a rejoin. */
+  restedOffset: number;
+  /** The player's first round, or the next round for a player who is in none yet. */
+  joinedRound: number;
+  /** The latest round in which the player played or rested; 0 if there is none. */
+  lastActiveRound: number;
+}
+
+/** The state from which the next round is generated. */
+export interface SessionCounters {
+  players: PlayerCounters[];
+  pairHistory: PairHistory;
+  /** For each round, the number of partner resets before it. */
+  partnerCycleIndexes: number[];
+  /** `partnerCount` just after the newest round, before any reset that follows it. */
+  latestCyclePartnerCount: PairMatrix<number>;
+}
+
+function createPlayerCounters(
+  player: Player,
+  index: number,
+  nextRoundNumber: number,
+): PlayerCounters {
+  return {
+    ...player,
+    index,
+    played: 0,
+    rested: 0,
+    restedOffset: 0,
+    restedLastRound: false,
+    joinedRound: nextRoundNumber,
+    lastActiveRound: 0,
+  };
+}
+
+/** Raises `rested` of each player who missed the previous round to the mean of those who did not. */
+function applyRestedOffsets(roster: PlayerCounters[], previousRoundNumber: number): void {
+  const arrivals = roster.filter((player) => player.lastActiveRound !== previousRoundNumber);
+  for (const arrival of arrivals) {
+    // `gender` is null outside Mixed Doubles, so this selects the arrival's rest queue.
+    const peers = roster.filter(
+      (player) => player.gender === arrival.gender && !arrivals.includes(player),
+    );
+    const meanRested = peers.length === 0 ? 0 : Math.round(meanBy(peers, "rested"));
+    const offset = Math.max(0, meanRested - arrival.rested);
+    arrival.rested += offset;
+    arrival.restedOffset += offset;
+    arrival.restedLastRound = false;
+  }
+}
+
+/** Applies the effects of arrivals and departures since the previous round. */
+function applyRoster(mode: Mode, roster: PlayerCounters[], pairHistory: PairHistory): void {
+  applyRestedOffsets(roster, pairHistory.roundCount);
+  resetPartnersIfComplete(pairHistory, mode, roster);
+}
+
+/** Replays the rounds in order. No counter is stored, so none needs reversing. */
+export function deriveCounters(session: Session): SessionCounters {
+  const { mode, rounds } = session;
+  const players = session.players.map((player, index) =>
+    createPlayerCounters(player, index, rounds.length + 1),
+  );
+  const pairHistory = createPairHistory(players.length);
+  const partnerCycleIndexes: number[] = [];
+  let latestCyclePartnerCount = pairHistory.partnerCount;
+
+  convertRoundsToLineups(players, rounds).forEach((lineup, roundIndex) => {
+    const round = rounds[roundIndex];
+    const roster = filterPlayersById(players, listRoundPlayerIds(round));
+    applyRoster(mode, roster, pairHistory);
+    partnerCycleIndexes.push(pairHistory.partnerResetCount);
+    for (const player of roster) {
+      player.joinedRound = Math.min(player.joinedRound, round.number);
+      player.lastActiveRound = round.number;
+    }
+    recordParticipation(roster, lineup.restingIndexes);
+    recordMatchups(pairHistory, lineup.matchups);
+    latestCyclePartnerCount = pairHistory.partnerCount;
+    resetPartnersIfComplete(pairHistory, mode, roster);
+  });
+
+  applyRoster(mode, filterActivePlayers(players), pairHistory);
+  return { players, pairHistory, partnerCycleIndexes, latestCyclePartnerCount };
+}
+
+/** Whether a partner reset happened between round `roundNumber` and the round before it. */
+export function isNewPartnerCycle(
+  { partnerCycleIndexes }: SessionCounters,
+  roundNumber: number,
+): boolean {
+  return (
+    roundNumber > 1 && partnerCycleIndexes[roundNumber - 1] > partnerCycleIndexes[roundNumber - 2]
+  );
+}

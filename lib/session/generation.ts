@@ -1,0 +1,75 @@
+// Decides whether a round can be generated or regenerated, and builds the engine's request.
+import xor from "lodash/xor";
+
+import { MAX_ROUND_COUNT } from "@/constants/limits";
+import { countCourtsInUse } from "@/lib/pairing/courts";
+import { createSearchSpace, hasMultipleLayouts } from "@/lib/pairing/searchSpace";
+import type { PairingRequest } from "@/lib/pairing/types";
+
+import { deriveCounters } from "./counters";
+import { convertRoundsToLineups } from "./lineups";
+import { filterActivePlayers } from "./players";
+import { hasResult, listRoundPlayerIds } from "./rounds";
+import type { Round, Session } from "./schema";
+
+export type GenerateBlocker = "tooFewPlayers" | "roundLimit";
+export type RegenerateBlocker = "hasResult" | "tooFewPlayers" | "noAlternative";
+
+function canFillCourt({ mode, courts, players }: Session): boolean {
+  return countCourtsInUse(mode, courts, filterActivePlayers(players)) > 0;
+}
+
+export function hasRosterChanged(session: Session, round: Round): boolean {
+  const activeIds = filterActivePlayers(session.players).map((player) => player.id);
+  return xor(activeIds, listRoundPlayerIds(round)).length > 0;
+}
+
+/** The two players of a single singles match have no other layout. */
+function canRearrangePlayers(session: Session, round: Round): boolean {
+  return session.mode !== "singles" || round.matches.length > 1;
+}
+
+export function createNextRoundRequest(session: Session): PairingRequest {
+  const { players, pairHistory } = deriveCounters(session);
+  return {
+    mode: session.mode,
+    courtCount: session.courts,
+    players: filterActivePlayers(players),
+    pairHistory,
+  };
+}
+
+export function createRegenerateRequest(session: Session, currentRound: Round): PairingRequest {
+  const [lineup] = convertRoundsToLineups(session.players, [currentRound]);
+  const keepsRestingPlayers =
+    !hasRosterChanged(session, currentRound) && canRearrangePlayers(session, currentRound);
+  return {
+    ...createNextRoundRequest({ ...session, rounds: session.rounds.slice(0, -1) }),
+    excludedMatchups: lineup.matchups,
+    fixedRestingIndexes: keepsRestingPlayers ? lineup.restingIndexes : [],
+  };
+}
+
+export function findGenerateBlocker(session: Session): GenerateBlocker | null {
+  if (session.rounds.length >= MAX_ROUND_COUNT) {
+    return "roundLimit";
+  }
+  return canFillCourt(session) ? null : "tooFewPlayers";
+}
+
+export function findRegenerateBlocker(
+  session: Session,
+  currentRound: Round,
+): RegenerateBlocker | null {
+  if (hasResult(currentRound)) {
+    return "hasResult";
+  }
+  if (!canFillCourt(session)) {
+    return "tooFewPlayers";
+  }
+  const hasAlternative =
+    canRearrangePlayers(session, currentRound) ||
+    hasRosterChanged(session, currentRound) ||
+    hasMultipleLayouts(createSearchSpace(createRegenerateRequest(session, currentRound)));
+  return hasAlternative ? null : "noAlternative";
+}

@@ -1,0 +1,40 @@
+import type { Match, Round, Side } from "./schema";
+
+export const SIDES: Side[] = ["A", "B"];
+
+export type MatchOutcome = "won" | "lost" | "unscored";
+
+/** What one player did in one round. */
+export type Participation =
+  | { outcome: MatchOutcome; court: number; partnerIds: string[]; opponentIds: string[] }
+  | { outcome: "rested" | "absent" };
+
+export function getSideIds(match: Match, side: Side): string[] {
+  return side === "A" ? match.sideA : match.sideB;
+}
+
+export function getOpposingSide(side: Side): Side {
+  return side === "A" ? "B" : "A";
+}
+
+export function getMatchOutcome({ winner }: Match, side: Side): MatchOutcome {
+  if (winner === null) {
+    return "unscored";
+  }
+  return winner === side ? "won" : "lost";
+}
+
+export function getParticipation(round: Round, playerId: string): Participation {
+  for (const match of round.matches) {
+    const side = SIDES.find((candidate) => getSideIds(match, candidate).includes(playerId));
+    if (side) {
+      return {
+        outcome: getMatchOutcome(match, side),
+        court: match.court,
+        partnerIds: getSideIds(match, side).filter((id) => id !== playerId),
+        opponentIds: getSideIds(match, getOpposingSide(side)),
+      };
+    }
+  }
+  return { outcome: round.restingIds.includes(playerId) ? "rested" : "absent" };
+}

@@ -1,0 +1,24 @@
+import type { GenderedPlayer } from "@/lib/pairing/courts";
+import type { Gender } from "@/lib/pairing/types";
+
+import type { Player } from "./schema";
+
+/** Players are only ever appended to a session, so `playerIndex` never repeats a label. */
+export function createPlayer(playerIndex: number, gender: Gender | null): Player {
+  const playerNumber = playerIndex + 1;
+  return { id: `p${playerNumber}`, label: `P${playerNumber}`, gender, status: "active" };
+}
+
+export function filterActivePlayers<Item extends Player>(players: Item[]): Item[] {
+  return players.filter((player) => player.status === "active");
+}
+
+/** Returns the players with the given ids, in the order of `players`. */
+export function filterPlayersById<Item extends Player>(players: Item[], ids: string[]): Item[] {
+  const idSet = new Set(ids);
+  return players.filter((player) => idSet.has(player.id));
+}
+
+export function countPlayersOfGender(players: GenderedPlayer[], gender: Gender): number {
+  return players.filter((player) => player.gender === gender).length;
+}

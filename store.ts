@@ -1,0 +1,43 @@
+import {
+  configureStore,
+  type Reducer,
+  type Store,
+  type ThunkAction,
+  type ThunkDispatch,
+  type UnknownAction,
+} from "@reduxjs/toolkit";
+
+import { sessionSlice, type SessionState } from "@/slices/sessionSlice";
+import { storageSlice, type StorageState } from "@/slices/storageSlice";
+
+export interface RootState {
+  session: SessionState;
+  storage: StorageState;
+}
+
+export interface ThunkDependencies {
+  /** Returns a version 4 UUID, used for session ids and pairing seeds. */
+  createUuid: () => string;
+  getCurrentTime: () => Date;
+}
+
+export type AppDispatch = ThunkDispatch<RootState, ThunkDependencies, UnknownAction>;
+export type AppThunk = ThunkAction<void, RootState, ThunkDependencies, UnknownAction>;
+export type ReduxStore = Store<RootState> & { dispatch: AppDispatch };
+
+/** With the default `sessionReducer`, state lives in memory only. */
+export function createReduxStore(
+  dependencies: ThunkDependencies,
+  sessionReducer: Reducer<SessionState> = sessionSlice.reducer,
+): ReduxStore {
+  return configureStore({
+    reducer: { session: sessionReducer, storage: storageSlice.reducer },
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: dependencies },
+        // These development checks traverse every saved session on each action.
+        immutableCheck: false,
+        serializableCheck: false,
+      }),
+  });
+}
