@@ -1,0 +1,83 @@
+import type { Gender, Mode } from "@/lib/pairing/types";
+import type { Round, Session, Side } from "@/lib/session/schema";
+import { resolveSetup } from "@/lib/session/setup";
+import { addPlayer, setPlayerStatus, setWinner } from "@/slices/sessionSlice";
+import { generateNextRound, regenerateRound, startSession } from "@/slices/sessionThunks";
+import { createReduxStore, type ReduxStore } from "@/store";
+
+import { createSeededDependencies, getActiveSession } from "./seededStore";
+
+export interface SessionOptions {
+  mode?: Mode;
+  courtCount?: number;
+  playerCount?: number;
+  seed?: number;
+  startTime?: Date;
+}
+
+/** Runs a session through the Redux actions, with rounds from the pairing engine. */
+export class SessionDriver {
+  readonly reduxStore: ReduxStore;
+
+  constructor({
+    mode = "doubles",
+    courtCount = 1,
+    playerCount,
+    seed,
+    startTime,
+  }: SessionOptions = {}) {
+    this.reduxStore = createReduxStore(createSeededDependencies(seed, startTime));
+    this.reduxStore.dispatch(startSession(resolveSetup({ mode, courtCount, playerCount })));
+  }
+
+  get session(): Session {
+    return getActiveSession(this.reduxStore);
+  }
+
+  get lastRound(): Round {
+    return this.session.rounds[this.session.rounds.length - 1];
+  }
+
+  generateRounds(roundCount: number): this {
+    for (let index = 0; index < roundCount; index++) {
+      this.reduxStore.dispatch(generateNextRound(this.session.rounds.length + 1));
+    }
+    return this;
+  }
+
+  /** Side A wins on odd courts, and side B on even courts. */
+  generateScoredRounds(roundCount: number): this {
+    for (let index = 0; index < roundCount; index++) {
+      for (const { court } of this.generateRounds(1).lastRound.matches) {
+        this.setWinner(court, court % 2 === 1 ? "A" : "B");
+      }
+    }
+    return this;
+  }
+
+  regenerateRound(): this {
+    this.reduxStore.dispatch(regenerateRound());
+    return this;
+  }
+
+  setWinner(court: number, winner: Side | null): this {
+    const roundNumber = this.lastRound.number;
+    this.reduxStore.dispatch(setWinner({ sessionId: this.session.id, roundNumber, court, winner }));
+    return this;
+  }
+
+  addPlayer(gender: Gender | null = null): this {
+    this.reduxStore.dispatch(addPlayer({ gender }));
+    return this;
+  }
+
+  markPlayersLeft(...ids: string[]): this {
+    ids.forEach((id) => this.reduxStore.dispatch(setPlayerStatus({ id, status: "left" })));
+    return this;
+  }
+
+  rejoinPlayer(id: string): this {
+    this.reduxStore.dispatch(setPlayerStatus({ id, status: "active" }));
+    return this;
+  }
+}

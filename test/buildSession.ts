@@ -1,0 +1,80 @@
+import chunk from "lodash/chunk";
+import times from "lodash/times";
+
+import type { Matchup } from "@/lib/pairing/types";
+import { convertLineupToRound } from "@/lib/session/lineups";
+import type { Session, Side } from "@/lib/session/schema";
+import { createSession, resolveSetup } from "@/lib/session/setup";
+
+import { createSeededDependencies } from "./seededStore";
+import type { SessionOptions } from "./SessionDriver";
+
+export interface RoundDefinition {
+  /** Each is "P1 P2 vs P3 P4", with "beat" or "lost to" in place of "vs" for a result. */
+  matches: string[];
+  /** Labels separated by spaces. */
+  resting?: string;
+}
+
+const WINNER_BY_VERB: Record<string, Side | null> = { vs: null, beat: "A", "lost to": "B" };
+
+function parseLabels(labels: string = ""): number[] {
+  return (labels.match(/\d+/g) ?? []).map((playerNumber) => Number(playerNumber) - 1);
+}
+
+function parseMatch(description: string): Matchup & { winner: Side | null } {
+  const [sideA, verb, sideB] = description.split(/ (vs|beat|lost to) /);
+  return { sideA: parseLabels(sideA), sideB: parseLabels(sideB), winner: WINNER_BY_VERB[verb] };
+}
+
+export interface SessionDefinition extends SessionOptions {
+  rounds?: RoundDefinition[];
+  leftIds?: string[];
+}
+
+/** Builds an active session with explicit rounds. */
+export function buildSession(definition: SessionDefinition = {}): Session {
+  const { mode = "doubles", courtCount = 1, playerCount, rounds = [], leftIds = [] } = definition;
+  const { createUuid, getCurrentTime } = createSeededDependencies(
+    definition.seed,
+    definition.startTime,
+  );
+  const setup = resolveSetup({ mode, courtCount, playerCount });
+  const session = createSession(setup, createUuid(), getCurrentTime().toISOString());
+
+  session.rounds = rounds.map(({ matches, resting }, roundIndex) => {
+    const lineup = { matchups: matches.map(parseMatch), restingIndexes: parseLabels(resting) };
+    const round = convertLineupToRound(
+      session.players,
+      lineup,
+      roundIndex + 1,
+      getCurrentTime().toISOString(),
+    );
+    lineup.matchups.forEach(({ winner }, courtIndex) => {
+      round.matches[courtIndex].winner = winner;
+    });
+    return round;
+  });
+  for (const player of session.players) {
+    player.status = leftIds.includes(player.id) ? "left" : "active";
+  }
+  return session;
+}
+
+export function markCompleted(session: Session): Session {
+  const endedAt = session.rounds.at(-1)?.createdAt ?? session.createdAt;
+  return { ...session, status: "completed", endedAt };
+}
+
+/** 40 players on 8 courts, with the same unscored lineup in every round. */
+export function buildFullSizeSession(roundCount: number): Session {
+  const teams = chunk(
+    times(40, (index) => `P${index + 1}`),
+    2,
+  ).map((labels) => labels.join(" "));
+  const round = {
+    matches: chunk(teams.slice(0, 16), 2).map((sides) => sides.join(" vs ")),
+    resting: teams.slice(16).join(" "),
+  };
+  return buildSession({ courtCount: 8, playerCount: 40, rounds: times(roundCount, () => round) });
+}

@@ -1,0 +1,25 @@
+import { format } from "node:util";
+
+jest.mock(
+  "react-native-safe-area-context",
+  () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
+);
+jest.mock("@react-native-async-storage/async-storage", () =>
+  jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock"),
+);
+
+// A warning from React or React Navigation fails the test that caused it.
+let consoleMessages: string[] = [];
+
+beforeEach(() => {
+  consoleMessages = [];
+  for (const method of ["warn", "error"] as const) {
+    jest
+      .spyOn(console, method)
+      .mockImplementation((...args) => consoleMessages.push(format(...args)));
+  }
+});
+
+afterEach(() => {
+  expect(consoleMessages).toEqual([]);
+});
