@@ -1,0 +1,56 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Defs, LinearGradient, Rect, Stop, Svg, Circle } from "react-native-svg";
+
+import { BANNER_COLORS, RADIUS, SPACING } from "@/constants/theme";
+
+import { AppText } from "./AppText";
+
+interface BannerCardProps {
+  caption: string;
+  title: string;
+  description: string;
+  /** The banner's action. */
+  children: ReactNode;
+}
+
+export function BannerCard({
+  caption,
+  title,
+  description,
+  children,
+}: BannerCardProps): ReactElement {
+  return (
+    <View style={styles.banner}>
+      <Svg aria-hidden width="100%" height="100%" style={StyleSheet.absoluteFill}>
+        <Defs>
+          <LinearGradient id="banner" x1="0" y1="0" x2="1" y2="1">
+            <Stop offset="0" stopColor={BANNER_COLORS.gradientStart} />
+            <Stop offset="1" stopColor={BANNER_COLORS.gradientEnd} />
+          </LinearGradient>
+        </Defs>
+        <Rect width="100%" height="100%" fill="url(#banner)" />
+        <Circle cx="92%" cy="4%" r={104} fill={BANNER_COLORS.largeCircle} />
+        <Circle cx="6%" cy="100%" r={88} fill={BANNER_COLORS.smallCircle} />
+      </Svg>
+      <View style={styles.content}>
+        <AppText variant="small" style={styles.caption}>
+          {caption}
+        </AppText>
+        <AppText role="heading" variant="display" style={styles.title}>
+          {title}
+        </AppText>
+        <AppText style={styles.description}>{description}</AppText>
+        {children}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { borderRadius: RADIUS.xl, overflow: "hidden" },
+  content: { gap: SPACING.xs, padding: SPACING.xl },
+  caption: { color: BANNER_COLORS.secondaryText, letterSpacing: 0.8, textTransform: "uppercase" },
+  title: { color: BANNER_COLORS.text },
+  description: { color: BANNER_COLORS.secondaryText, marginBottom: SPACING.lg },
+});

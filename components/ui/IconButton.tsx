@@ -1,0 +1,43 @@
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+
+import { RADIUS } from "@/constants/theme";
+import { useTheme } from "@/hooks/useTheme";
+
+import { Icon, type IconName } from "./Icon";
+import { Touchable } from "./Touchable";
+
+interface IconButtonProps {
+  icon: IconName;
+  accessibilityLabel: string;
+  onPress: () => void;
+  disabled?: boolean;
+}
+
+export function IconButton({
+  icon,
+  accessibilityLabel,
+  onPress,
+  disabled = false,
+}: IconButtonProps): ReactElement {
+  const theme = useTheme();
+  return (
+    <Touchable
+      aria-label={accessibilityLabel}
+      disabled={disabled}
+      onPress={onPress}
+      style={[styles.button, { borderColor: theme.outline }]}
+    >
+      <Icon name={icon} color={theme.text} size={22} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: RADIUS.md,
+    borderWidth: 1,
+  },
+});

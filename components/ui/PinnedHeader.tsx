@@ -1,0 +1,14 @@
+import type { PropsWithChildren, ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { SPACING } from "@/constants/theme";
+import { COLUMN_STYLE } from "@/hooks/useContentStyle";
+
+/** Content that stays above a scrolling area. */
+export function PinnedHeader({ children }: PropsWithChildren): ReactElement {
+  return <View style={[COLUMN_STYLE, styles.header]}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  header: { paddingVertical: SPACING.xs },
+});
