@@ -3,10 +3,13 @@ import { createSelector, lruMemoize } from "@reduxjs/toolkit";
 import { deriveCounters } from "@/lib/session/counters";
 import type { Session } from "@/lib/session/schema";
 import { deriveStats } from "@/lib/session/stats";
+import { hasCapacityForNewSession } from "@/services/storageLimit";
 import type { RootState } from "@/store";
 
 import { findActiveSession } from "./sessionSlice";
-import type { StorageState } from "./storageSlice";
+import type { WriteStatus } from "./storageSlice";
+
+export type StorageProblem = Exclude<WriteStatus, "ok"> | "corrupt";
 
 export function selectSessions(state: RootState): Session[] {
   return state.session.sessions;
@@ -14,6 +17,10 @@ export function selectSessions(state: RootState): Session[] {
 
 export function selectActiveSession(state: RootState): Session | undefined {
   return findActiveSession(state.session);
+}
+
+export function selectHasActiveSession(state: RootState): boolean {
+  return state.session.activeSessionId !== null;
 }
 
 export function selectSessionById(state: RootState, sessionId: string): Session | undefined {
@@ -25,8 +32,14 @@ export const selectSavedSessions = createSelector([selectSessions], (sessions) =
   sessions.filter((session) => session.status === "completed").reverse(),
 );
 
-export function selectStorageState(state: RootState): StorageState {
-  return state.storage;
+export const selectHasStorageCapacity = createSelector([selectSessions], hasCapacityForNewSession);
+
+/** The problem to show. Unsaved changes take precedence over an earlier corruption. */
+export function selectStorageProblem({ storage }: RootState): StorageProblem | null {
+  if (storage.writeStatus !== "ok") {
+    return storage.writeStatus;
+  }
+  return storage.isCorruptionNoticeVisible ? "corrupt" : null;
 }
 
 // These take a session, so components work alike for the active session and a saved one.

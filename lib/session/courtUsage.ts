@@ -1,10 +1,8 @@
-import {
-  countCourtsInUse,
-  createRestQueues,
-  getPlayersPerMatch,
-  type GenderedPlayer,
-} from "@/lib/pairing/courts";
-import type { Gender, Mode } from "@/lib/pairing/types";
+import { countCourtsInUse, createRestQueues, getPlayersPerMatch } from "@/lib/pairing/courts";
+import type { Gender } from "@/lib/pairing/types";
+
+import { filterActivePlayers } from "./players";
+import type { Session } from "./schema";
 
 export interface QueueUsage {
   gender: Gender | null;
@@ -21,21 +19,23 @@ export interface CourtUsage {
   queues: QueueUsage[];
 }
 
-export function getCourtUsage(
-  mode: Mode,
-  courtCount: number,
-  activePlayers: GenderedPlayer[],
-): CourtUsage {
-  const courtsInUse = countCourtsInUse(mode, courtCount, activePlayers);
+/** How the active players will fill the courts in the next round. */
+export function getCourtUsage({
+  mode,
+  courts,
+  players,
+}: Pick<Session, "mode" | "courts" | "players">): CourtUsage {
+  const activePlayers = filterActivePlayers(players);
+  const courtsInUse = countCourtsInUse(mode, courts, activePlayers);
   return {
     courtsInUse,
-    emptyCourtCount: courtCount - courtsInUse,
+    emptyCourtCount: courts - courtsInUse,
     restingCount: activePlayers.length - courtsInUse * getPlayersPerMatch(mode),
-    queues: createRestQueues(mode, activePlayers).map(({ gender, players, slotsPerCourt }) => ({
-      gender,
-      activeCount: players.length,
-      playingCount: courtsInUse * slotsPerCourt,
-      missingCount: Math.max(0, (courtsInUse + 1) * slotsPerCourt - players.length),
+    queues: createRestQueues(mode, activePlayers).map((queue) => ({
+      gender: queue.gender,
+      activeCount: queue.players.length,
+      playingCount: courtsInUse * queue.slotsPerCourt,
+      missingCount: Math.max(0, (courtsInUse + 1) * queue.slotsPerCourt - queue.players.length),
     })),
   };
 }

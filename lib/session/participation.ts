@@ -1,16 +1,26 @@
-import type { Match, Round, Side } from "./schema";
+import { listPlayersInDisplayOrder } from "./players";
+import type { Match, Player, Round, Side } from "./schema";
 
 export const SIDES: Side[] = ["A", "B"];
 
 export type MatchOutcome = "won" | "lost" | "unscored";
+export type Outcome = MatchOutcome | "rested" | "absent";
 
 /** What one player did in one round. */
-export type Participation =
-  | { outcome: MatchOutcome; court: number; partnerIds: string[]; opponentIds: string[] }
-  | { outcome: "rested" | "absent" };
+export interface Participation {
+  outcome: Outcome;
+  /** `null` when the player rested or was absent. */
+  court: number | null;
+  partnerIds: string[];
+  opponentIds: string[];
+}
 
 export function getSideIds(match: Match, side: Side): string[] {
   return side === "A" ? match.sideA : match.sideB;
+}
+
+export function getSidePlayers(players: Player[], match: Match, side: Side): Player[] {
+  return listPlayersInDisplayOrder(players, getSideIds(match, side));
 }
 
 export function getOpposingSide(side: Side): Side {
@@ -36,5 +46,6 @@ export function getParticipation(round: Round, playerId: string): Participation 
       };
     }
   }
-  return { outcome: round.restingIds.includes(playerId) ? "rested" : "absent" };
+  const outcome = round.restingIds.includes(playerId) ? "rested" : "absent";
+  return { outcome, court: null, partnerIds: [], opponentIds: [] };
 }

@@ -1,3 +1,5 @@
+import sortBy from "lodash/sortBy";
+
 import type { GenderedPlayer } from "@/lib/pairing/courts";
 import type { Gender } from "@/lib/pairing/types";
 
@@ -17,6 +19,11 @@ export function filterActivePlayers<Item extends Player>(players: Item[]): Item[
 export function filterPlayersById<Item extends Player>(players: Item[], ids: string[]): Item[] {
   const idSet = new Set(ids);
   return players.filter((player) => idSet.has(player.id));
+}
+
+/** Returns the players with the given ids in label order, men before women. */
+export function listPlayersInDisplayOrder(players: Player[], ids: string[]): Player[] {
+  return sortBy(filterPlayersById(players, ids), (player) => player.gender === "F");
 }
 
 export function countPlayersOfGender(players: GenderedPlayer[], gender: Gender): number {

@@ -1,0 +1,55 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+
+import { Button } from "@/components/ui/Button";
+import { Notice } from "@/components/ui/Notice";
+import { useAppDispatch, useAppSelector } from "@/hooks/redux";
+import { useEndSessionDialog } from "@/hooks/useEndSessionDialog";
+import { findSetupError, type SessionSetup } from "@/lib/session/setup";
+import type { RootNavigation } from "@/navigation/routes";
+import { selectHasActiveSession, selectHasStorageCapacity } from "@/slices/selectors";
+import { startSession } from "@/slices/sessionThunks";
+
+export function StartButton({ setup }: { setup: SessionSetup }): ReactElement {
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation<RootNavigation>();
+  const confirmEndSession = useEndSessionDialog();
+  const hasActiveSession = useAppSelector(selectHasActiveSession);
+  const hasCapacity = useAppSelector(selectHasStorageCapacity);
+
+  async function handlePress(): Promise<void> {
+    // A repeated tap arrives after Round has replaced this screen.
+    if (!navigation.isFocused()) {
+      return;
+    }
+    if (hasActiveSession && !(await confirmEndSession("End the session in progress?"))) {
+      return;
+    }
+    dispatch(startSession(setup));
+    navigation.replace("Round");
+  }
+
+  return (
+    <>
+      {!hasCapacity && (
+        <>
+          <Notice
+            tone="error"
+            message="History is full. Delete some old sessions to make room for a new one."
+          />
+          <Button
+            variant="secondary"
+            label="Open History"
+            onPress={() => navigation.navigate("History")}
+          />
+        </>
+      )}
+      <Button
+        icon="play"
+        label="Start"
+        disabled={!hasCapacity || findSetupError(setup) !== null}
+        onPress={handlePress}
+      />
+    </>
+  );
+}

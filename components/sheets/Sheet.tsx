@@ -1,0 +1,88 @@
+import { useNavigation } from "@react-navigation/native";
+import { useRef, type ReactElement, type ReactNode } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/ui/AppText";
+import { IconButton } from "@/components/ui/IconButton";
+import { RADIUS, SPACING } from "@/constants/theme";
+import { COLUMN_STYLE, useContentStyle } from "@/hooks/useContentStyle";
+import { useTheme } from "@/hooks/useTheme";
+
+interface SheetProps {
+  title: string;
+  subtitle: string;
+  /** Pinned below the title. */
+  action?: ReactNode;
+  /** When this value changes, the list scrolls to its end to show the added content. */
+  scrollToEndKey?: number;
+  children: ReactNode;
+}
+
+/**
+ * The content of a `formSheet` route. On iOS, react-native-screens sizes the scroll view only if
+ * it is a direct child of the screen that follows at most one non-collapsable header view.
+ */
+export function Sheet({
+  title,
+  subtitle,
+  action,
+  scrollToEndKey,
+  children,
+}: SheetProps): ReactElement {
+  const theme = useTheme();
+  const navigation = useNavigation();
+  const contentStyle = useContentStyle();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const handledKeyRef = useRef(scrollToEndKey);
+
+  function handleContentSizeChange(): void {
+    if (handledKeyRef.current !== scrollToEndKey) {
+      handledKeyRef.current = scrollToEndKey;
+      scrollViewRef.current?.scrollToEnd();
+    }
+  }
+
+  function closeSheet(): void {
+    // A repeated tap would otherwise also pop the screen below.
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+  }
+
+  return (
+    <>
+      <View collapsable={false} style={[COLUMN_STYLE, styles.header]}>
+        <View style={[styles.grabber, { backgroundColor: theme.outline }]} />
+        <View style={styles.titleRow}>
+          <View style={styles.titles}>
+            <AppText role="heading" variant="heading">
+              {title}
+            </AppText>
+            <AppText variant="caption" tone="neutral">
+              {subtitle}
+            </AppText>
+          </View>
+          <IconButton icon="close" accessibilityLabel="Close" onPress={closeSheet} />
+        </View>
+        {action}
+      </View>
+      {/* Without nestedScrollEnabled, a downward drag on Android moves the sheet, not the list. */}
+      <ScrollView
+        ref={scrollViewRef}
+        nestedScrollEnabled
+        onContentSizeChange={handleContentSizeChange}
+        contentContainerStyle={[contentStyle, styles.content]}
+      >
+        {children}
+      </ScrollView>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: SPACING.sm, paddingVertical: SPACING.sm },
+  grabber: { alignSelf: "center", width: 40, height: 4, borderRadius: RADIUS.pill },
+  titleRow: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
+  titles: { flex: 1 },
+  content: { gap: SPACING.sm, paddingTop: SPACING.xs },
+});

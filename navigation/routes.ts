@@ -1,0 +1,33 @@
+import type { RouteProp } from "@react-navigation/native";
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from "@react-navigation/native-stack";
+
+type SessionParams = { sessionId: string };
+type PlayerFilterParams = SessionParams & { playerId?: string };
+type RoundParams = SessionParams & { roundNumber: number };
+
+/** The routes that render the `RoundHistory` component. */
+type RoundHistoryRouteName = "RoundHistory" | "SavedSession";
+
+export type RootStackParamList = {
+  Home: undefined;
+  Setup: undefined;
+  Round: undefined;
+  Players: SessionParams;
+  RoundHistory: PlayerFilterParams;
+  PlayerFilter: PlayerFilterParams & { returnRouteName: RoundHistoryRouteName };
+  RoundDetail: RoundParams;
+  RoundPicker: RoundParams;
+  Stats: SessionParams;
+  History: undefined;
+  SavedSession: PlayerFilterParams;
+};
+
+export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  Name
+>;
+export type RootNavigation = NativeStackNavigationProp<RootStackParamList>;
+export type RoundHistoryRoute = RouteProp<RootStackParamList, RoundHistoryRouteName>;
