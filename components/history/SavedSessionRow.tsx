@@ -1,0 +1,106 @@
+import dayjs from "dayjs";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
+
+import { AppText } from "@/components/ui/AppText";
+import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
+import { Icon } from "@/components/ui/Icon";
+import { Touchable } from "@/components/ui/Touchable";
+import { RADIUS, SPACING } from "@/constants/theme";
+import { useAppDispatch } from "@/hooks/redux";
+import { useDevice } from "@/hooks/useDevice";
+import { useTheme } from "@/hooks/useTheme";
+import type { Session } from "@/lib/session/schema";
+import { deleteSavedSession } from "@/slices/sessionSlice";
+import { formatDateTime, formatSessionSize, MODE_NAMES } from "@/utils/format";
+
+/** Excludes the row's left edge from the swipe, which leaves it to the iOS back gesture. */
+const SWIPE_HIT_SLOP = { left: -40 };
+
+interface SavedSessionRowProps {
+  session: Session;
+  onPress: () => void;
+}
+
+export function SavedSessionRow({ session, onPress }: SavedSessionRowProps): ReactElement {
+  const { tones } = useTheme();
+  const dispatch = useAppDispatch();
+  const { showDialog } = useDevice();
+  const modeName = MODE_NAMES[session.mode];
+  const dateTime = formatDateTime(session.createdAt);
+
+  async function confirmDeletion(): Promise<void> {
+    const isConfirmed = await showDialog({
+      title: "Delete this session?",
+      message: `${modeName}, ${dateTime}. Its rounds and stats will be deleted for good.`,
+      actions: [{ label: "Delete", value: true, isDestructive: true }],
+    });
+    if (isConfirmed) {
+      dispatch(deleteSavedSession(session.id));
+    }
+  }
+
+  function renderDeleteButton(swipeable: SwipeableMethods): ReactElement {
+    return (
+      <Button
+        variant="destructive"
+        icon="trash-outline"
+        label="Delete"
+        accessibilityLabel={`Delete the session of ${dateTime}`}
+        style={[styles.deleteButton, { backgroundColor: tones.error.fill }]}
+        onPress={() => {
+          swipeable.close();
+          void confirmDeletion();
+        }}
+      />
+    );
+  }
+
+  return (
+    <Swipeable
+      hitSlop={SWIPE_HIT_SLOP}
+      overshootRight={false}
+      containerStyle={styles.swipeable}
+      renderRightActions={(_progress, _translation, swipeable) => renderDeleteButton(swipeable)}
+    >
+      <Touchable
+        aria-label={`${modeName}, ${dateTime}, ${formatSessionSize(session)}`}
+        accessibilityActions={[{ name: "delete", label: "Delete" }]}
+        onAccessibilityAction={confirmDeletion}
+        onPress={onPress}
+      >
+        <Card isCompact style={styles.card}>
+          <View style={[styles.date, { backgroundColor: tones.accent.fill }]}>
+            <AppText variant="title" tone="accent">
+              {dayjs(session.createdAt).format("D")}
+            </AppText>
+            <AppText variant="small" tone="accent">
+              {dayjs(session.createdAt).format("MMM")}
+            </AppText>
+          </View>
+          <View style={styles.details}>
+            <AppText variant="label">{modeName}</AppText>
+            <AppText variant="caption" tone="neutral">
+              {dateTime}
+            </AppText>
+            <AppText variant="caption" tone="neutral">
+              {formatSessionSize(session)}
+            </AppText>
+          </View>
+          <Icon name="chevron-forward" color={tones.neutral.text} />
+        </Card>
+      </Touchable>
+    </Swipeable>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The default, "hidden", clips the card's shadow.
+  swipeable: { overflow: "visible" },
+  card: { flexDirection: "row", alignItems: "center" },
+  date: { minWidth: 56, alignItems: "center", padding: SPACING.sm, borderRadius: RADIUS.sm },
+  details: { flex: 1, gap: 2, paddingLeft: SPACING.xs },
+  deleteButton: { marginLeft: SPACING.sm, borderRadius: RADIUS.lg },
+});

@@ -1,0 +1,33 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { PlayerLabel } from "@/components/players/PlayerLabel";
+import { PlayerStatusChip } from "@/components/players/PlayerStatusChip";
+import { RestCreditNote } from "@/components/stats/RestCreditNote";
+import { formatStatsDescription, RESULT_COLUMNS } from "@/components/stats/statColumns";
+import { AppText } from "@/components/ui/AppText";
+import { Card } from "@/components/ui/Card";
+import { Row } from "@/components/ui/Row";
+import type { PlayerStats } from "@/lib/session/stats";
+
+export function PlayerTotals({ player }: { player: PlayerStats }): ReactElement {
+  return (
+    <Card accessible aria-label={formatStatsDescription(player, RESULT_COLUMNS)}>
+      <Row>
+        <PlayerLabel player={player} variant="title" />
+        <PlayerStatusChip status={player.status} />
+      </Row>
+      <Row isSpread>
+        {RESULT_COLUMNS.map(({ name, formatValue }) => (
+          <View key={name}>
+            <AppText variant="heading">{formatValue(player)}</AppText>
+            <AppText variant="caption" tone="neutral">
+              {name}
+            </AppText>
+          </View>
+        ))}
+      </Row>
+      <RestCreditNote players={[player]} />
+    </Card>
+  );
+}

@@ -1,0 +1,28 @@
+import type { ReactElement } from "react";
+
+import { Row } from "@/components/ui/Row";
+import { ScrollScreen } from "@/components/ui/ScrollScreen";
+import { SectionHeading } from "@/components/ui/SectionHeading";
+import { TotalTile } from "@/components/ui/TotalTile";
+import type { Session } from "@/lib/session/schema";
+import { selectStats } from "@/slices/selectors";
+
+import { GamesPlayedChart } from "./GamesPlayedChart";
+import { StatsTable } from "./StatsTable";
+
+export function StatsOverview({ session }: { session: Session }): ReactElement {
+  const { players, roundCount, matchCount, maxRestDifference } = selectStats(session);
+  return (
+    <ScrollScreen>
+      <Row>
+        <TotalTile icon="repeat" label="Rounds" value={roundCount} />
+        <TotalTile icon="trophy-outline" label="Matches" value={matchCount} />
+        <TotalTile icon="cafe-outline" label="Max rest difference" value={maxRestDifference} />
+      </Row>
+      <SectionHeading title={`Players · ${players.length}`} />
+      <StatsTable mode={session.mode} players={players} />
+      <SectionHeading title="Games played" />
+      <GamesPlayedChart players={players} />
+    </ScrollScreen>
+  );
+}
