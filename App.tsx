@@ -1,0 +1,92 @@
+import { useFonts } from "expo-font";
+import { StatusBar } from "expo-status-bar";
+import { useEffect, useMemo, useState, type ReactElement } from "react";
+import { ErrorBoundary } from "react-error-boundary";
+import { ActivityIndicator, StyleSheet } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+import { Provider } from "react-redux";
+
+import { StorageAnnouncer } from "@/components/storage/StorageNotice";
+import { ICON_FONT } from "@/components/ui/Icon";
+import { DeviceContext, type Device } from "@/hooks/useDevice";
+import { useStoreLoader } from "@/hooks/useStoreLoader";
+import { useTheme } from "@/hooks/useTheme";
+import { RootNavigator } from "@/navigation/RootNavigator";
+import { CrashScreen } from "@/screens/CrashScreen";
+import { LoadFailureScreen } from "@/screens/LoadFailureScreen";
+import { preventConcurrentDialogs } from "@/services/dialog";
+import type { PersistenceDependencies } from "@/services/persistence";
+
+/** Everything that the app takes from the device. The entry point supplies it. */
+export interface AppProps extends PersistenceDependencies, Device {
+  hideSplashScreen: () => void;
+}
+
+function AppContent({ hideSplashScreen, ...dependencies }: AppProps): ReactElement {
+  const theme = useTheme();
+  const [isFontLoaded, fontError] = useFonts(ICON_FONT);
+  const { result, retryLoad, eraseState, continueWithoutSaving } = useStoreLoader(dependencies);
+  const [hasCrashed, setHasCrashed] = useState(false);
+  const isLoaded = result !== null && (isFontLoaded || fontError !== null);
+
+  useEffect(() => {
+    if (isLoaded) {
+      hideSplashScreen();
+    }
+  }, [isLoaded, hideSplashScreen]);
+
+  if (!isLoaded) {
+    return (
+      <ActivityIndicator
+        aria-label="Loading"
+        size="large"
+        color={theme.accent}
+        style={styles.fill}
+      />
+    );
+  }
+  if (result.status === "failed") {
+    return (
+      <LoadFailureScreen
+        failure={result.failure}
+        onRetry={retryLoad}
+        onContinue={continueWithoutSaving}
+        onErase={eraseState}
+      />
+    );
+  }
+  // The Redux store is outside the error boundary, so a recovery keeps unsaved changes too.
+  return (
+    <Provider store={result.reduxStore}>
+      <StorageAnnouncer />
+      <ErrorBoundary FallbackComponent={CrashScreen} onError={() => setHasCrashed(true)}>
+        <RootNavigator shouldResumeSession={!hasCrashed} />
+      </ErrorBoundary>
+    </Provider>
+  );
+}
+
+export function App(props: AppProps): ReactElement {
+  const { showDialog, announceMessage } = props;
+  const theme = useTheme();
+  const device = useMemo(
+    () => ({ showDialog: preventConcurrentDialogs(showDialog), announceMessage }),
+    [showDialog, announceMessage],
+  );
+
+  return (
+    <GestureHandlerRootView style={[styles.fill, { backgroundColor: theme.background }]}>
+      <SafeAreaProvider>
+        <DeviceContext value={device}>
+          <StatusBar style="auto" />
+          <AppContent {...props} />
+        </DeviceContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});

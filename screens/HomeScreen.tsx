@@ -1,0 +1,52 @@
+import type { ReactElement } from "react";
+
+import { EmptyHistory } from "@/components/history/EmptyHistory";
+import { ResumeBanner } from "@/components/home/ResumeBanner";
+import { BannerCard } from "@/components/ui/BannerCard";
+import { Button } from "@/components/ui/Button";
+import { ScrollScreen } from "@/components/ui/ScrollScreen";
+import { useAppSelector } from "@/hooks/redux";
+import type { ScreenProps } from "@/navigation/routes";
+import { selectActiveSession, selectSessions } from "@/slices/selectors";
+
+export function HomeScreen({ navigation }: ScreenProps<"Home">): ReactElement {
+  const activeSession = useAppSelector(selectActiveSession);
+  const hasSessions = useAppSelector(selectSessions).length > 0;
+  const newSessionButton = (
+    <Button
+      variant={activeSession ? "secondary" : "primary"}
+      icon="add"
+      label="New session"
+      onPress={() => navigation.navigate("Setup")}
+    />
+  );
+
+  return (
+    <ScrollScreen>
+      {activeSession ? (
+        <>
+          <ResumeBanner session={activeSession} onResume={() => navigation.navigate("Round")} />
+          {newSessionButton}
+        </>
+      ) : (
+        <BannerCard
+          caption="Pickleball round robin"
+          title="Fair rounds in one tap"
+          description="Even rest, new partners, new opponents."
+        >
+          {newSessionButton}
+        </BannerCard>
+      )}
+      {hasSessions ? (
+        <Button
+          variant="secondary"
+          icon="time-outline"
+          label="History"
+          onPress={() => navigation.navigate("History")}
+        />
+      ) : (
+        <EmptyHistory />
+      )}
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,48 @@
+import capitalize from "lodash/capitalize";
+import { useState, type ReactElement } from "react";
+
+import { RoundHistory } from "@/components/roundHistory/RoundHistory";
+import { StatsOverview } from "@/components/stats/StatsOverview";
+import { AppText } from "@/components/ui/AppText";
+import { PinnedHeader } from "@/components/ui/PinnedHeader";
+import { SegmentedControl } from "@/components/ui/SegmentedControl";
+import { useSession } from "@/hooks/redux";
+import type { ScreenProps } from "@/navigation/routes";
+import { formatDateTime, formatSessionSize, MODE_NAMES } from "@/utils/format";
+
+const TABS = ["rounds", "stats"] as const;
+
+export function SavedSessionScreen({ route }: ScreenProps<"SavedSession">): ReactElement | null {
+  const session = useSession(route.params.sessionId);
+  const [tab, setTab] = useState<(typeof TABS)[number]>("rounds");
+  if (!session) {
+    return null;
+  }
+  return (
+    <>
+      <PinnedHeader>
+        <AppText role="heading" variant="heading">
+          {formatDateTime(session.createdAt)}
+        </AppText>
+        <AppText
+          variant="caption"
+          tone="neutral"
+        >{`${MODE_NAMES[session.mode]} · ${formatSessionSize(session)}`}</AppText>
+      </PinnedHeader>
+      <PinnedHeader>
+        <SegmentedControl
+          accessibilityLabel="View"
+          values={TABS}
+          selectedValue={tab}
+          getLabel={capitalize}
+          onChange={setTab}
+        />
+      </PinnedHeader>
+      {tab === "rounds" ? (
+        <RoundHistory session={session} route={route} />
+      ) : (
+        <StatsOverview session={session} />
+      )}
+    </>
+  );
+}
