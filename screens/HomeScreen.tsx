@@ -31,7 +31,7 @@ export function HomeScreen({ navigation }: ScreenProps<"Home">): ReactElement {
       ) : (
         <BannerCard
           caption="Pickleball round robin"
-          title="Fair rounds in one tap"
+          title={"Fair rounds\nin one tap"}
           description="Even rest, new partners, new opponents."
         >
           {newSessionButton}

@@ -23,7 +23,7 @@ export function PlayerGroups({ mode, players }: { mode: Mode; players: Player[] 
               {title}
             </AppText>
           )}
-          <Row gap="lg">
+          <Row gap="md">
             <PlayerLabels players={group.players} variant="player" />
           </Row>
         </Card>

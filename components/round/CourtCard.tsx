@@ -3,6 +3,8 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
+import { Chip } from "@/components/ui/Chip";
+import { Row } from "@/components/ui/Row";
 import { SPACING } from "@/constants/theme";
 import { getSidePlayers } from "@/lib/session/participation";
 import type { Match, Player, Side } from "@/lib/session/schema";
@@ -37,11 +39,10 @@ export const CourtCard = memo(function CourtCard({
 
   return (
     <Card isCompact style={styles.card}>
-      <AppText
-        role="heading"
-        variant="label"
-        style={styles.title}
-      >{`Court ${match.court}`}</AppText>
+      <Row isSpread style={styles.title}>
+        <AppText role="heading" variant="label">{`Court ${match.court}`}</AppText>
+        {!onWinnerChange && match.winner === null && <Chip label="No result" tone="warning" />}
+      </Row>
       <View style={styles.sides}>
         {renderTeam("A")}
         <VersusLabel />

@@ -12,5 +12,5 @@ export function VersusLabel(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  label: { alignSelf: "center", flexShrink: 0, paddingHorizontal: 2 },
+  label: { alignSelf: "center", flexShrink: 0, paddingHorizontal: 3 },
 });

@@ -71,7 +71,12 @@ export function StatsTable({
         {legend}
       </AppText>
       {/* Scrolls only when large text makes the columns wider than the card. */}
-      <ScrollView horizontal bounces={false} contentContainerStyle={styles.table}>
+      <ScrollView
+        horizontal
+        bounces={false}
+        style={styles.scrollView}
+        contentContainerStyle={styles.table}
+      >
         {players.map((player, rowIndex) => (
           <Fragment key={player.id}>
             {rowIndex % ROWS_PER_HEADER === 0 && headerRow}
@@ -98,6 +103,7 @@ export function StatsTable({
 }
 
 const styles = StyleSheet.create({
+  scrollView: { marginHorizontal: -SPACING.sm },
   table: { flexGrow: 1, flexDirection: "column" },
   row: {
     flexDirection: "row",

@@ -13,7 +13,7 @@ export interface StatColumn {
 }
 
 export const RESULT_COLUMNS: StatColumn[] = [
-  { name: "Played", abbreviation: "P", minWidth: 30, formatValue: ({ played }) => played },
+  { name: "Played", abbreviation: "P", minWidth: 28, formatValue: ({ played }) => played },
   {
     name: "Rested",
     abbreviation: "R",
@@ -21,12 +21,12 @@ export const RESULT_COLUMNS: StatColumn[] = [
     formatValue: ({ rested, restedOffset }) => (restedOffset > 0 ? `${rested}*` : rested),
     formatSpokenValue: formatRestCount,
   },
-  { name: "Wins", abbreviation: "W", minWidth: 30, formatValue: ({ wins }) => wins },
-  { name: "Losses", abbreviation: "L", minWidth: 30, formatValue: ({ losses }) => losses },
+  { name: "Wins", abbreviation: "W", minWidth: 28, formatValue: ({ wins }) => wins },
+  { name: "Losses", abbreviation: "L", minWidth: 28, formatValue: ({ losses }) => losses },
   {
     name: "Win %",
     abbreviation: "%",
-    minWidth: 44,
+    minWidth: 46,
     formatValue: ({ winRate }) => formatWinRate(winRate),
   },
 ];

@@ -17,7 +17,7 @@ export interface OptionProps {
   children?: ReactNode;
 }
 
-/** One of a set of mutually exclusive choices. */
+/** One of a set of mutually exclusive choices. Fills a cell of `OptionGrid`. */
 export function Option({
   label,
   isSelected,
@@ -47,7 +47,7 @@ export function Option({
 
 const styles = StyleSheet.create({
   option: {
-    flexGrow: 1,
+    flex: 1,
     flexDirection: "row",
     flexWrap: "wrap",
     alignContent: "center",

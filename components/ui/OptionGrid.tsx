@@ -20,7 +20,7 @@ export function OptionGrid({
   options,
 }: OptionGridProps): ReactElement {
   const fontScale = Math.max(1, useWindowDimensions().fontScale);
-  const scaledColumnCount = Math.max(1, Math.round(columnCount / fontScale));
+  const scaledColumnCount = Math.max(2, Math.round(columnCount / fontScale));
   return (
     <View role="radiogroup" aria-label={accessibilityLabel} style={styles.grid}>
       {chunk(options, scaledColumnCount).map((rowOptions) => (
@@ -39,5 +39,5 @@ export function OptionGrid({
 const styles = StyleSheet.create({
   grid: { gap: SPACING.sm },
   row: { flexDirection: "row", gap: SPACING.sm },
-  cell: { flex: 1 },
+  cell: { flex: 1, flexDirection: "row" },
 });
