@@ -11,7 +11,12 @@ const transformedPackages = [
 ];
 
 const sharedConfig = {
-  moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
+  moduleNameMapper: {
+    "^@/(.*)$": "<rootDir>/$1",
+    // The file that Metro resolves. In the CommonJS build, Babel does not detect the worklets.
+    "^react-native-gesture-handler/ReanimatedSwipeable$":
+      "react-native-gesture-handler/src/components/ReanimatedSwipeable",
+  },
   transformIgnorePatterns: [
     `/node_modules/(?!(${transformedPackages.join("|")}))`,
     "/node_modules/react-native-reanimated/plugin/",

@@ -1,0 +1,83 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+
+import { getButton, getWinButton, type Name } from "./screenQueries";
+
+/** Does not await the press handler, which stays pending while its dialog is open. */
+async function pressElement(element: ReturnType<typeof getButton>) {
+  await act(async () => {
+    fireEvent.press(element);
+  });
+}
+
+export async function pressButton(name: Name, pressCount = 1) {
+  for (let index = 0; index < pressCount; index++) {
+    await pressElement(getButton(name));
+  }
+}
+
+export async function pressButtons(...names: Name[]) {
+  for (const name of names) {
+    await pressButton(name);
+  }
+}
+
+/** Presses twice before React renders the result of the first press. */
+export async function doubleTapButton(name: Name) {
+  const button = getButton(name);
+  await act(async () => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+}
+
+export async function selectOption(name: Name) {
+  await pressElement(screen.getByRole("radio", { name }));
+}
+
+export async function pressWin(court: number, side: "A" | "B") {
+  await pressElement(getWinButton(court, side));
+}
+
+/** Emits the event of the native back arrow or back gesture on the top screen. */
+export async function navigateBack() {
+  const nativeScreens = screen.UNSAFE_root.findAll(
+    (node) => typeof node.type === "string" && node.props.onDismissed,
+  );
+  await act(async () =>
+    nativeScreens.at(-1).props.onDismissed({ nativeEvent: { dismissCount: 1 } }),
+  );
+}
+
+export async function setStepper(label: string, expectedValue: number) {
+  const value = screen.getByLabelText(new RegExp(`^${label}: `)).props.children;
+  const direction = expectedValue > value ? "More" : "Fewer";
+  await pressButton(`${direction} ${label.toLowerCase()}`, Math.abs(expectedValue - value));
+}
+
+export async function fillInSetup(modeName: string, courtCount: number, playerCount: number) {
+  await pressButton("New session");
+  await selectOption(modeName);
+  await setStepper("Courts", courtCount);
+  await setStepper("Players", playerCount);
+}
+
+export async function startNewSession(modeName: string, courtCount: number, playerCount: number) {
+  await fillInSetup(modeName, courtCount, playerCount);
+  await pressButton("Start");
+}
+
+/** Generates rounds, and records side A as the winner on every court. */
+export async function playRounds(roundCount: number) {
+  for (let index = 0; index < roundCount; index++) {
+    await pressButton(/^Generate (First|Next) Round$/);
+    const courtCount = screen.getAllByRole("heading", { name: /^Court \d$/ }).length;
+    for (let court = 1; court <= courtCount; court++) {
+      await pressWin(court, "A");
+    }
+  }
+}
+
+/** Opens the Players sheet, presses each button, and closes the sheet. */
+export async function changePlayers(...buttonNames: string[]) {
+  await pressButtons("Players", ...buttonNames, "Close");
+}
