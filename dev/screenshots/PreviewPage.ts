@@ -1,0 +1,105 @@
+import path from "node:path";
+
+import type { Browser, Page } from "playwright-core";
+
+import { PREVIEW_FAULT_KEY, PREVIEW_STATE_KEY, type PreviewFault } from "../preview/storageKeys";
+
+/** Requests to this origin are answered from the export directory. No server runs. */
+const PREVIEW_ORIGIN = "http://localhost";
+const EXPORT_DIRECTORY = path.join(__dirname, "../preview/dist");
+
+export interface Display {
+  viewport: { width: number; height: number };
+  insets: { top: number; bottom: number };
+  colorScheme: "light" | "dark";
+}
+
+/** Drives the preview through accessible names, as a user would. */
+export class PreviewPage {
+  /** Page errors, and requests to other origins. */
+  readonly errors: string[] = [];
+
+  private constructor(
+    readonly page: Page,
+    private readonly outputDirectory: string,
+  ) {}
+
+  static async openPage(
+    browser: Browser,
+    display: Display,
+    outputDirectory: string,
+  ): Promise<PreviewPage> {
+    const { viewport, insets, colorScheme } = display;
+    const page = await browser.newPage({ viewport, colorScheme, deviceScaleFactor: 2 });
+    const preview = new PreviewPage(page, outputDirectory);
+    const devToolsSession = await page.context().newCDPSession(page);
+    await devToolsSession.send("Emulation.setSafeAreaInsetsOverride", { insets });
+    page.on("pageerror", (error) => preview.errors.push(`page error: ${error.message}`));
+    await page.route("**/*", (route) => {
+      const { origin, pathname, href } = new URL(route.request().url());
+      if (origin !== PREVIEW_ORIGIN) {
+        preview.errors.push(`request to another origin: ${href}`);
+        return route.abort();
+      }
+      return route.fulfill({
+        path: path.join(EXPORT_DIRECTORY, pathname === "/" ? "index.html" : pathname),
+      });
+    });
+    return preview;
+  }
+
+  async launchApp(storedValue?: string, fault?: PreviewFault): Promise<void> {
+    // A document of the same origin that does not run the app, which would write its own state.
+    await this.page.goto(`${PREVIEW_ORIGIN}/metadata.json`);
+    await this.page.evaluate(
+      (entries) => {
+        localStorage.clear();
+        entries.forEach(([key, value]) => value && localStorage.setItem(key, value));
+      },
+      Object.entries({ [PREVIEW_STATE_KEY]: storedValue, [PREVIEW_FAULT_KEY]: fault }),
+    );
+    await this.restartApp();
+  }
+
+  async restartApp(): Promise<void> {
+    await this.page.goto(PREVIEW_ORIGIN);
+    await this.page.getByRole("button").first().waitFor();
+  }
+
+  async pressButton(name: string | RegExp, pressCount: number = 1): Promise<void> {
+    for (let index = 0; index < pressCount; index++) {
+      await this.page.getByRole("button", { name, exact: true }).first().click();
+    }
+  }
+
+  async selectOption(name: string | RegExp): Promise<void> {
+    await this.page.getByRole("radio", { name, exact: true }).click();
+  }
+
+  async navigateBack(): Promise<void> {
+    await this.page.getByLabel(/back$/).filter({ visible: true }).click();
+  }
+
+  async scrollToText(text: string | RegExp): Promise<void> {
+    const element = this.page.getByText(text, { exact: true }).filter({ visible: true }).first();
+    await element.evaluate((node) => node.scrollIntoView({ block: "center" }));
+  }
+
+  async swipeButtonLeft(name: RegExp): Promise<void> {
+    const button = this.page.getByRole("button", { name }).first();
+    const { right, top } = await button.evaluate((node) => node.getBoundingClientRect().toJSON());
+    // A touch drag, because the browser follows a mouse drag with a click.
+    const devToolsSession = await this.page.context().newCDPSession(this.page);
+    for (let distance = 0; distance <= 200; distance += 20) {
+      await devToolsSession.send("Input.dispatchTouchEvent", {
+        type: distance === 0 ? "touchStart" : "touchMove",
+        touchPoints: [{ x: right - 20 - distance, y: top + 30 }],
+      });
+    }
+    await devToolsSession.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
+  }
+
+  async captureScreenshot(name: string): Promise<void> {
+    await this.page.screenshot({ path: path.join(this.outputDirectory, `${name}.png`) });
+  }
+}

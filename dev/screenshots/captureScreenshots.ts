@@ -1,0 +1,46 @@
+import { rmSync } from "node:fs";
+import path from "node:path";
+
+import type { Browser } from "playwright-core";
+
+import { runCommand } from "../runCommand";
+import { runWithChromium } from "../runWithChromium";
+import { CAPTURE_FLOWS, type Flow } from "./flows";
+import { playFullSessions } from "./playFullSessions";
+import { PreviewPage, type Display } from "./PreviewPage";
+
+const OUTPUT_DIRECTORY = "screenshots";
+
+const SMALL_PHONE = { viewport: { width: 360, height: 640 }, insets: { top: 24, bottom: 16 } };
+const PHONE = { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } };
+const TABLET = { viewport: { width: 820, height: 1180 }, insets: { top: 24, bottom: 20 } };
+
+async function runFlows(browser: Browser, display: Display, flows: Flow[]): Promise<void> {
+  const { viewport, colorScheme } = display;
+  const outputDirectory = path.join(
+    OUTPUT_DIRECTORY,
+    `${viewport.width}x${viewport.height}-${colorScheme}`,
+  );
+  const preview = await PreviewPage.openPage(browser, display, outputDirectory);
+  for (const runFlow of flows) {
+    await runFlow(preview);
+    if (preview.errors.length > 0) {
+      throw new Error(`${runFlow.name} failed:\n${preview.errors.join("\n")}`);
+    }
+  }
+  await preview.page.close();
+}
+
+runCommand(() =>
+  runWithChromium(async (browser) => {
+    rmSync(OUTPUT_DIRECTORY, { recursive: true, force: true });
+    for (const device of [PHONE, SMALL_PHONE, TABLET]) {
+      await Promise.all([
+        runFlows(browser, { ...device, colorScheme: "light" }, CAPTURE_FLOWS),
+        runFlows(browser, { ...device, colorScheme: "dark" }, CAPTURE_FLOWS),
+      ]);
+    }
+    await runFlows(browser, { ...PHONE, colorScheme: "light" }, [playFullSessions]);
+    console.log(`Screenshots are in ${OUTPUT_DIRECTORY}/`);
+  }),
+);
