@@ -15,8 +15,8 @@ export function RosterChangeNotice({
     return null;
   }
   const canRegenerate = findRegenerateBlocker(session, round) === null;
-  const alternative = canRegenerate ? ", or now if you tap Regenerate" : "";
-  return (
-    <Notice tone="accent" message={`Player changes apply from the next round${alternative}.`} />
-  );
+  const message = canRegenerate
+    ? "Player changes apply from the next round, or now if you tap Regenerate."
+    : "Player changes apply from the next round. This round stays as it is.";
+  return <Notice tone="accent" message={message} />;
 }
