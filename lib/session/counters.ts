@@ -92,6 +92,7 @@ export function deriveCounters(session: Session): SessionCounters {
     }
     recordParticipation(roster, lineup.restingIndexes);
     recordMatchups(pairHistory, lineup.matchups);
+    // A reset replaces the matrix, so this reference keeps the counts from before it.
     latestCyclePartnerCount = pairHistory.partnerCount;
     resetPartnersIfComplete(pairHistory, mode, roster);
   });

@@ -56,6 +56,16 @@ describe("Regenerate", () => {
     expect(findRegenerateBlocker(session, lastRound)).toBe("noAlternative");
   });
 
+  test("keeps the only singles match when the roster changes", () => {
+    const driver = new SessionDriver({ mode: "singles", playerCount: 3 }).generateRounds(1);
+    const expectedKeys = listMatchKeys(driver.lastRound);
+
+    driver.markPlayersLeft(...driver.lastRound.restingIds).regenerateRound();
+
+    expect(listMatchKeys(driver.lastRound)).toEqual(expectedKeys);
+    expect(driver.lastRound.restingIds).toEqual([]);
+  });
+
   test("is blocked when too few players remain", () => {
     const { session, lastRound } = new SessionDriver().generateRounds(1).markPlayersLeft("p1");
 
