@@ -1,6 +1,6 @@
 import path from "node:path";
 
-import type { Browser, Page } from "playwright-core";
+import type { Browser, CDPSession, Page } from "playwright-core";
 
 import { PREVIEW_FAULT_KEY, PREVIEW_STATE_KEY, type PreviewFault } from "../preview/storageKeys";
 
@@ -21,6 +21,7 @@ export class PreviewPage {
 
   private constructor(
     readonly page: Page,
+    private readonly devToolsSession: CDPSession,
     private readonly outputDirectory: string,
   ) {}
 
@@ -31,8 +32,8 @@ export class PreviewPage {
   ): Promise<PreviewPage> {
     const { viewport, insets, colorScheme } = display;
     const page = await browser.newPage({ viewport, colorScheme, deviceScaleFactor: 2 });
-    const preview = new PreviewPage(page, outputDirectory);
     const devToolsSession = await page.context().newCDPSession(page);
+    const preview = new PreviewPage(page, devToolsSession, outputDirectory);
     await devToolsSession.send("Emulation.setSafeAreaInsetsOverride", { insets });
     page.on("pageerror", (error) => preview.errors.push(`page error: ${error.message}`));
     await page.route("**/*", (route) => {
@@ -89,14 +90,16 @@ export class PreviewPage {
     const button = this.page.getByRole("button", { name }).first();
     const { right, top } = await button.evaluate((node) => node.getBoundingClientRect().toJSON());
     // A touch drag, because the browser follows a mouse drag with a click.
-    const devToolsSession = await this.page.context().newCDPSession(this.page);
     for (let distance = 0; distance <= 200; distance += 20) {
-      await devToolsSession.send("Input.dispatchTouchEvent", {
+      await this.devToolsSession.send("Input.dispatchTouchEvent", {
         type: distance === 0 ? "touchStart" : "touchMove",
         touchPoints: [{ x: right - 20 - distance, y: top + 30 }],
       });
     }
-    await devToolsSession.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
+    await this.devToolsSession.send("Input.dispatchTouchEvent", {
+      type: "touchEnd",
+      touchPoints: [],
+    });
   }
 
   async captureScreenshot(name: string): Promise<void> {
