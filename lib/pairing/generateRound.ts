@@ -1,7 +1,7 @@
 import { createCandidates } from "./candidates";
 import { getLineup, type Layout } from "./layout";
 import { findBestRefinement, refineLayout } from "./localSearch";
-import { chooseFinalist, selectFinalists } from "./lookAhead";
+import { selectLowestTotal, selectLookAheadCandidates } from "./lookAhead";
 import type { RandomSource } from "./random";
 import { createSearchSpace, type SearchSpace } from "./searchSpace";
 import { listSwaps } from "./swaps";
@@ -36,8 +36,13 @@ function searchSmallGroup(
   const layouts = candidates
     .slice(0, SMALL_GROUP_CANDIDATE_COUNT)
     .map((candidate) => refineLayout(space, swaps, candidate, SMALL_GROUP_PASS_COUNT));
-  const finalists = selectFinalists(space, request.pairHistory, layouts, candidates[0].score);
-  return chooseFinalist(request, finalists, random).lineup;
+  const lookAheadCandidates = selectLookAheadCandidates(
+    space,
+    request.pairHistory,
+    layouts,
+    candidates[0].score,
+  );
+  return selectLowestTotal(request, lookAheadCandidates, random).lineup;
 }
 
 /**

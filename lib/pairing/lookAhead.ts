@@ -14,15 +14,15 @@ import type { Lineup, Matchup, PairHistory, PairingRequest } from "./types";
 
 /** A round may take up to two extra repeat opponents to avoid a higher cost in later rounds. */
 const SCORE_TOLERANCE = 2 * OPPONENT_WEIGHT;
-/** Bounds the work: each finalist costs a search of every future round. */
-const MAX_FINALIST_COUNT = 6;
+/** Bounds the work: each candidate costs a search of every future round. */
+const MAX_CANDIDATE_COUNT = 6;
 /** Estimates of later rounds are too noisy to repay their cost. */
 const FUTURE_ROUND_COUNT = 2;
-/** Future rounds only rank the finalists, so their search is shorter than the current round's. */
+/** Future rounds only rank the candidates, so their search is shorter than the current round's. */
 const FUTURE_RESTART_COUNT = 8;
 const FUTURE_PASS_COUNT = 3;
 
-interface Finalist {
+interface LookAheadCandidate {
   lineup: Lineup;
   score: number;
   /** The number of teams that also played together in the previous round. */
@@ -49,21 +49,21 @@ function removeDuplicateLayouts(space: SearchSpace, layouts: Layout[]): Layout[]
 }
 
 /** Returns the best distinct layouts that are within tolerance and at most `maxScore`. */
-export function selectFinalists(
+export function selectLookAheadCandidates(
   space: SearchSpace,
   history: PairHistory,
   layouts: Layout[],
   maxScore: number,
-): Finalist[] {
+): LookAheadCandidate[] {
   const lowestScore = Math.min(...layouts.map((layout) => layout.score));
   const scoreLimit = Math.min(lowestScore + SCORE_TOLERANCE, maxScore);
   const eligibleLayouts = layouts.filter((layout) => layout.score <= scoreLimit);
-  const finalists = removeDuplicateLayouts(space, eligibleLayouts).map((layout) => {
+  const candidates = removeDuplicateLayouts(space, eligibleLayouts).map((layout) => {
     const lineup = getLineup(space, layout);
     const repeatedTeamCount = countRepeatedTeams(history, lineup.matchups);
     return { lineup, score: layout.score, repeatedTeamCount };
   });
-  return sortBy(finalists, ["score", "repeatedTeamCount"]).slice(0, MAX_FINALIST_COUNT);
+  return sortBy(candidates, ["score", "repeatedTeamCount"]).slice(0, MAX_CANDIDATE_COUNT);
 }
 
 /** Returns the request for the round after `lineup`, assuming an unchanged roster. */
@@ -77,16 +77,16 @@ function createNextRequest(request: PairingRequest, lineup: Lineup): PairingRequ
   return { mode, courtCount, players, pairHistory };
 }
 
-/** Sums the scores of the finalist and its future rounds. Stops once the sum reaches `bound`. */
+/** Sums the scores of the candidate and its future rounds. Stops once the sum reaches `bound`. */
 function estimateTotalScore(
   currentRequest: PairingRequest,
-  finalist: Finalist,
+  candidate: LookAheadCandidate,
   bound: number,
   random: RandomSource,
 ): number {
   let request = currentRequest;
-  let lineup = finalist.lineup;
-  let totalScore = finalist.score;
+  let lineup = candidate.lineup;
+  let totalScore = candidate.score;
   for (let depth = 0; depth < FUTURE_ROUND_COUNT && totalScore < bound; depth++) {
     request = createNextRequest(request, lineup);
     const space = createSearchSpace(request);
@@ -99,25 +99,25 @@ function estimateTotalScore(
 }
 
 /**
- * Returns the finalist with the lowest total score over this round and the future rounds. Of
+ * Returns the candidate with the lowest total score over this round and the future rounds. Of
  * equal totals the fewest repeated teams wins, because a partner reset makes a repeated team free.
  */
-export function chooseFinalist(
+export function selectLowestTotal(
   request: PairingRequest,
-  finalists: Finalist[],
+  candidates: LookAheadCandidate[],
   random: RandomSource,
-): Finalist {
-  let bestFinalist = finalists[0];
-  if (finalists.length === 1) {
-    return bestFinalist;
+): LookAheadCandidate {
+  let bestCandidate = candidates[0];
+  if (candidates.length === 1) {
+    return bestCandidate;
   }
   let bestTotalScore = Infinity;
-  for (const finalist of sortBy(finalists, "repeatedTeamCount")) {
-    const totalScore = estimateTotalScore(request, finalist, bestTotalScore, random);
+  for (const candidate of sortBy(candidates, "repeatedTeamCount")) {
+    const totalScore = estimateTotalScore(request, candidate, bestTotalScore, random);
     if (totalScore < bestTotalScore) {
-      bestFinalist = finalist;
+      bestCandidate = candidate;
       bestTotalScore = totalScore;
     }
   }
-  return bestFinalist;
+  return bestCandidate;
 }
