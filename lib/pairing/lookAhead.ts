@@ -16,7 +16,7 @@ import type { Lineup, Matchup, PairHistory, PairingRequest } from "./types";
 const SCORE_TOLERANCE = 2 * OPPONENT_WEIGHT;
 /** Bounds the work: each candidate costs a search of every future round. */
 const MAX_CANDIDATE_COUNT = 6;
-/** Estimates of later rounds are too noisy to repay their cost. */
+/** A deeper look-ahead costs another search for each candidate and removes few repeats. */
 const FUTURE_ROUND_COUNT = 2;
 /** Future rounds only rank the candidates, so their search is shorter than the current round's. */
 const FUTURE_RESTART_COUNT = 8;
