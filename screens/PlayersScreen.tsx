@@ -4,7 +4,7 @@ import { AddPlayerButton } from "@/components/players/AddPlayerButton";
 import { PlayerRow } from "@/components/players/PlayerRow";
 import { Sheet } from "@/components/sheets/Sheet";
 import { useSession } from "@/hooks/redux";
-import { filterActivePlayers } from "@/lib/session/players";
+import { getCourtUsage } from "@/lib/session/courtUsage";
 import type { ScreenProps } from "@/navigation/routes";
 import { selectCounters } from "@/slices/selectors";
 import { formatRosterSize } from "@/utils/format";
@@ -18,7 +18,7 @@ export function PlayersScreen({ route }: ScreenProps<"Players">): ReactElement |
   return (
     <Sheet
       title="Players"
-      subtitle={`Active: ${formatRosterSize(session.mode, filterActivePlayers(players))}`}
+      subtitle={`Active: ${formatRosterSize(getCourtUsage(session).queues)}`}
       action={<AddPlayerButton session={session} />}
       scrollToEndKey={players.length}
     >

@@ -1,9 +1,8 @@
 import dayjs from "dayjs";
 
-import type { GenderedPlayer } from "@/lib/pairing/courts";
-import { GENDERS, type Gender, type Mode } from "@/lib/pairing/types";
+import type { Gender, Mode } from "@/lib/pairing/types";
 import type { PlayerCounters } from "@/lib/session/counters";
-import { countPlayersOfGender } from "@/lib/session/players";
+import type { QueueUsage } from "@/lib/session/courtUsage";
 import type { Player, Session } from "@/lib/session/schema";
 
 export const MODE_NAMES: Record<Mode, string> = {
@@ -36,13 +35,8 @@ export function formatPlayerCount(count: number, gender: Gender | null = null): 
 }
 
 /** "10 players", or "7 men, 5 women" in Mixed Doubles. */
-export function formatRosterSize(mode: Mode, players: GenderedPlayer[]): string {
-  if (mode !== "mixed") {
-    return formatPlayerCount(players.length);
-  }
-  return GENDERS.map((gender) =>
-    formatPlayerCount(countPlayersOfGender(players, gender), gender),
-  ).join(", ");
+export function formatRosterSize(queues: QueueUsage[]): string {
+  return queues.map(({ activeCount, gender }) => formatPlayerCount(activeCount, gender)).join(", ");
 }
 
 /** "P1, P2 and P3". Hermes has no `Intl.ListFormat`. */

@@ -2,7 +2,13 @@
 import type { ConsecutiveRest } from "@/lib/session/consecutiveRests";
 import { hasAlternatingGroups, type CourtUsage } from "@/lib/session/courtUsage";
 
-import { formatLabels, formatList, formatPlayerCount, getPlayerNoun } from "./format";
+import {
+  formatLabels,
+  formatList,
+  formatPlayerCount,
+  formatRosterSize,
+  getPlayerNoun,
+} from "./format";
 
 /** A court lacks at most four players. */
 const NUMBER_WORDS = ["no", "one", "two", "three", "four"];
@@ -16,17 +22,15 @@ export function formatEmptyCourtMessage({
   if (emptyCourtCount === 0) {
     return null;
   }
-  const roster = queues
-    .map(({ activeCount, gender }) => formatPlayerCount(activeCount, gender))
-    .join(", ");
-  const shortQueues = queues.filter((queue) => queue.missingCount > 0);
+  const roster = formatRosterSize(queues);
+  const incompleteQueues = queues.filter((queue) => queue.missingCount > 0);
   const missingPlayers = formatList(
-    shortQueues.map(
+    incompleteQueues.map(
       ({ missingCount, gender }) =>
         `${NUMBER_WORDS[missingCount]} more ${getPlayerNoun(gender, missingCount)}`,
     ),
   );
-  const isSingular = shortQueues.length === 1 && shortQueues[0].missingCount === 1;
+  const isSingular = incompleteQueues.length === 1 && incompleteQueues[0].missingCount === 1;
   if (courtsInUse === 0) {
     return `${roster}: ${missingPlayers} ${isSingular ? "is" : "are"} needed for a round.`;
   }
@@ -39,8 +43,8 @@ export function formatAlternatingGroupsMessage({ queues }: CourtUsage): string |
     return null;
   }
   const halves = formatList(genders.map((gender) => `half the ${getPlayerNoun(gender, 2)}`));
-  const remedy = genders.length === 1 ? getPlayerNoun(genders[0]) : "of each";
-  return `Exactly ${halves} rest, so they play in two groups that never meet. One more or one fewer ${remedy} would mix them.`;
+  const playerNoun = genders.length === 1 ? getPlayerNoun(genders[0]) : "of each";
+  return `Exactly ${halves} rest, so they play in two groups that never meet. One more or one fewer ${playerNoun} would mix them.`;
 }
 
 export function formatConsecutiveRestMessage(rest: ConsecutiveRest): string {

@@ -1,6 +1,6 @@
 import { GENDERS, type Gender, type Mode } from "./types";
 
-export interface GenderedPlayer {
+interface GenderedPlayer {
   gender: Gender | null;
 }
 

@@ -2,11 +2,11 @@
 import xor from "lodash/xor";
 
 import { MAX_ROUND_COUNT } from "@/constants/limits";
-import { countCourtsInUse } from "@/lib/pairing/courts";
 import { createSearchSpace, hasMultipleLayouts } from "@/lib/pairing/searchSpace";
 import type { PairingRequest } from "@/lib/pairing/types";
 
 import { deriveCounters } from "./counters";
+import { getCourtUsage } from "./courtUsage";
 import { convertRoundsToLineups } from "./lineups";
 import { filterActivePlayers } from "./players";
 import { hasResult, listRoundPlayerIds } from "./rounds";
@@ -15,8 +15,8 @@ import type { Round, Session } from "./schema";
 export type GenerateBlocker = "tooFewPlayers" | "roundLimit";
 export type RegenerateBlocker = "hasResult" | "tooFewPlayers" | "noAlternative";
 
-function canFillCourt({ mode, courts, players }: Session): boolean {
-  return countCourtsInUse(mode, courts, filterActivePlayers(players)) > 0;
+function canFillCourt(session: Session): boolean {
+  return getCourtUsage(session).courtsInUse > 0;
 }
 
 export function hasRosterChanged(session: Session, round: Round): boolean {

@@ -1,6 +1,5 @@
 import sortBy from "lodash/sortBy";
 
-import type { GenderedPlayer } from "@/lib/pairing/courts";
 import type { Gender } from "@/lib/pairing/types";
 
 import type { Player } from "./schema";
@@ -24,8 +23,4 @@ export function filterPlayersById<Item extends Player>(players: Item[], ids: str
 /** Returns the players with the given ids in label order, men before women. */
 export function listPlayersInDisplayOrder(players: Player[], ids: string[]): Player[] {
   return sortBy(filterPlayersById(players, ids), (player) => player.gender === "F");
-}
-
-export function countPlayersOfGender(players: GenderedPlayer[], gender: Gender): number {
-  return players.filter((player) => player.gender === gender).length;
 }
