@@ -13,7 +13,7 @@ import { RestCreditNote } from "./RestCreditNote";
 import { formatStatsDescription, getTableColumns, type StatColumn } from "./statColumns";
 
 const PLAYER_COLUMN_WIDTH = 72;
-/** The header repeats, so that one is always in view in a long table. */
+/** The header repeats, so that no row of a long table is far from one. */
 const ROWS_PER_HEADER = 14;
 
 interface TableRowProps extends ViewProps {

@@ -14,7 +14,7 @@ function applySwap(slots: number[], { firstSlot, secondSlot, slotCount }: Swap):
 
 /**
  * Mutates `layout` if the swap is valid and does not raise the score. Equal scores are accepted
- * because most improvements are reachable only through layouts of the same score.
+ * because some improvements are reachable only through layouts of the same score.
  */
 function trySwap(space: SearchSpace, layout: Layout, swap: Swap): void {
   const { slots, courtScores } = layout;

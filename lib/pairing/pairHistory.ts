@@ -109,6 +109,7 @@ export function resetPartnersIfComplete(
   mode: Mode,
   players: PairingPlayer[],
 ): void {
+  // Singles has no valid team, so the check would scan every pair and never stop early.
   if (mode !== "singles" && isPartnerCycleComplete(history, mode, players)) {
     history.partnerCount = createMatrix(history.partnerCount.length, 0);
     history.partnerResetCount += 1;
