@@ -29,7 +29,12 @@ function createRound(
   roundNumber: number,
   { createUuid, getCurrentTime }: ThunkDependencies,
 ): Round {
-  const lineup = generateRound(request, createRandomSource(getUuidSeed(createUuid())));
+  const random = createRandomSource(getUuidSeed(createUuid()));
+  const lineup =
+    generateRound(request, random) ?? generateRound({ ...request, excludedMatchups: [] }, random);
+  if (lineup === null) {
+    throw new Error("generateRound returned null with empty excludedMatchups");
+  }
   return convertLineupToRound(session.players, lineup, roundNumber, getCurrentTime().toISOString());
 }
 

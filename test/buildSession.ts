@@ -43,7 +43,13 @@ export function buildSession(definition: SessionDefinition = {}): Session {
   const session = createSession(setup, createUuid(), getCurrentTime().toISOString());
 
   session.rounds = rounds.map(({ matches, resting }, roundIndex) => {
-    const lineup = { matchups: matches.map(parseMatch), restingIndexes: parseLabels(resting) };
+    const lineup = {
+      matchups: matches.map((match, courtIndex) => ({
+        ...parseMatch(match),
+        court: courtIndex + 1,
+      })),
+      restingIndexes: parseLabels(resting),
+    };
     const round = convertLineupToRound(
       session.players,
       lineup,

@@ -1,4 +1,5 @@
-import { createLayout, hasMatchups, type Layout } from "./layout";
+import { enumerateSlots } from "./enumeration";
+import { createLayout, isAllowedLayout, type Layout } from "./layout";
 import { shuffleItems, type RandomSource } from "./random";
 import type { SearchSpace } from "./searchSpace";
 
@@ -20,18 +21,38 @@ function createRandomSlots(space: SearchSpace, random: RandomSource): number[] {
   return slots;
 }
 
-export function createRandomLayout(space: SearchSpace, random: RandomSource): Layout {
-  let slots = createRandomSlots(space, random);
-  // Terminates because a search space excludes a layout only when another one is valid.
-  while (hasMatchups(space, slots, space.excludedMatchups)) {
-    slots = createRandomSlots(space, random);
+/** Mutates `slots` so that each fixed pair whose members both play is a team. */
+function joinFixedPairs({ fixedPairs, courtSlotCount }: SearchSpace, slots: number[]): void {
+  for (const pair of fixedPairs) {
+    const [first, second] = pair.map((playerIndex) =>
+      slots.lastIndexOf(playerIndex, courtSlotCount - 1),
+    );
+    if (first >= 0 && second >= 0) {
+      const partnerSlotIndex = first % 2 === 0 ? first + 1 : first - 1;
+      slots[second] = slots[partnerSlotIndex];
+      slots[partnerSlotIndex] = pair[1];
+    }
   }
+}
+
+export function createRandomLayout(space: SearchSpace, random: RandomSource): Layout {
+  const slots = createRandomSlots(space, random);
+  joinFixedPairs(space, slots);
   return createLayout(space, slots);
 }
 
-/** Returns the random candidates, lowest score first. */
+/** Returns the allowed candidates, lowest score first. Empty only when no layout is allowed. */
 export function createCandidates(space: SearchSpace, random: RandomSource): Layout[] {
-  return Array.from({ length: CANDIDATE_COUNT }, () => createRandomLayout(space, random)).sort(
-    (first, second) => first.score - second.score,
-  );
+  const candidates = Array.from({ length: CANDIDATE_COUNT }, () =>
+    createRandomLayout(space, random),
+  ).filter((layout) => isAllowedLayout(space, layout.slots));
+  if (candidates.length > 0) {
+    return candidates.sort((first, second) => first.score - second.score);
+  }
+  for (const slots of enumerateSlots(space)) {
+    if (isAllowedLayout(space, slots)) {
+      return [createLayout(space, slots)];
+    }
+  }
+  return [];
 }

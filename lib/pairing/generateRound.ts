@@ -1,4 +1,5 @@
 import { createCandidates } from "./candidates";
+import { enumerateSlots } from "./enumeration";
 import { getLineup, type Layout } from "./layout";
 import { findBestRefinement, refineLayout } from "./localSearch";
 import { selectLowestTotal, selectLookAheadCandidates } from "./lookAhead";
@@ -49,12 +50,26 @@ function searchSmallGroup(
  * Returns the lineup of the next round. Iteration counts bound the work, so the result depends
  * only on `request` and `random`. docs/pairing.md describes the method.
  *
+ * @returns `null` when `request.excludedMatchups` holds every valid set of matchups.
  * @throws RangeError if `request.players` cannot fill one court.
  */
-export function generateRound(request: PairingRequest, random: RandomSource): Lineup {
+export function generateRound(request: PairingRequest, random: RandomSource): Lineup | null {
   const space = createSearchSpace(request);
   const candidates = createCandidates(space, random);
+  if (candidates.length === 0) {
+    return null;
+  }
   return request.players.length <= SMALL_GROUP_MAX_PLAYER_COUNT
     ? searchSmallGroup(request, space, candidates, random)
     : searchLargeGroup(space, candidates);
+}
+
+/**
+ * Whether at least two valid sets of matchups exist, ignoring `request.excludedMatchups`.
+ *
+ * @throws RangeError if `request.players` cannot fill one court.
+ */
+export function hasAlternativeLineup(request: PairingRequest): boolean {
+  const [, secondSlots] = enumerateSlots(createSearchSpace(request));
+  return secondSlots !== undefined;
 }

@@ -41,7 +41,10 @@ export function getMatchups(space: SearchSpace, { slots }: Layout): Matchup[] {
 
 export function getLineup(space: SearchSpace, layout: Layout): Lineup {
   return {
-    matchups: getMatchups(space, layout),
+    matchups: getMatchups(space, layout).map((matchup, courtIndex) => ({
+      ...matchup,
+      court: space.courtNumbers[courtIndex],
+    })),
     restingIndexes: difference(space.playerIndexes, layout.slots.slice(0, space.courtSlotCount)),
   };
 }
@@ -69,4 +72,20 @@ export function hasMatchups(space: SearchSpace, slots: number[], matchups: Match
     }
   }
   return true;
+}
+
+function splitsFixedPair({ fixedPairs, courtSlotCount }: SearchSpace, slots: number[]): boolean {
+  return fixedPairs.some((pair) => {
+    const [first, second] = pair.map((playerIndex) =>
+      slots.lastIndexOf(playerIndex, courtSlotCount - 1),
+    );
+    return first >= 0 && second >= 0 && Math.floor(first / 2) !== Math.floor(second / 2);
+  });
+}
+
+export function isAllowedLayout(space: SearchSpace, slots: number[]): boolean {
+  return (
+    !splitsFixedPair(space, slots) &&
+    !space.excludedMatchups.some((matchups) => hasMatchups(space, slots, matchups))
+  );
 }

@@ -1,4 +1,4 @@
-import { createLayout, hasMatchups, type Layout } from "./layout";
+import { createLayout, isAllowedLayout, type Layout } from "./layout";
 import { scoreCourt } from "./score";
 import type { SearchSpace } from "./searchSpace";
 import type { Swap } from "./swaps";
@@ -31,7 +31,7 @@ function trySwap(space: SearchSpace, layout: Layout, swap: Swap): void {
   if (secondCourt !== null && newScore <= oldScore) {
     newScore += scoreCourt(space.costs, slots, secondCourt);
   }
-  if (newScore > oldScore || hasMatchups(space, slots, space.excludedMatchups)) {
+  if (newScore > oldScore || !isAllowedLayout(space, slots)) {
     applySwap(slots, swap);
     return;
   }

@@ -5,10 +5,10 @@ import { createRandomLayout } from "./candidates";
 import { getLineup, getMatchups, hasMatchups, type Layout } from "./layout";
 import { findBestRefinement } from "./localSearch";
 import { clonePairHistory, recordMatchups, resetPartnersIfComplete } from "./pairHistory";
+import { recordParticipation } from "./participation";
 import type { RandomSource } from "./random";
 import { OPPONENT_WEIGHT } from "./score";
 import { createSearchSpace, type SearchSpace } from "./searchSpace";
-import { recordParticipation } from "./selection";
 import { listSwaps } from "./swaps";
 import type { Lineup, Matchup, PairHistory, PairingRequest } from "./types";
 
@@ -68,13 +68,13 @@ export function selectLookAheadCandidates(
 
 /** Returns the request for the round after `lineup`, assuming an unchanged roster. */
 function createNextRequest(request: PairingRequest, lineup: Lineup): PairingRequest {
-  const { mode, courtCount } = request;
+  const { mode, fixedPairs } = request;
   const players = request.players.map((player) => ({ ...player }));
   const pairHistory = clonePairHistory(request.pairHistory);
-  recordParticipation(players, lineup.restingIndexes);
+  recordParticipation(players, lineup);
   recordMatchups(pairHistory, lineup.matchups);
-  resetPartnersIfComplete(pairHistory, mode, players);
-  return { mode, courtCount, players, pairHistory };
+  resetPartnersIfComplete(pairHistory, mode, players, fixedPairs);
+  return { ...request, players, pairHistory, forcedRestingIndexes: [], excludedMatchups: [] };
 }
 
 /** Sums the scores of the candidate and its future rounds. Stops once the sum reaches `bound`. */

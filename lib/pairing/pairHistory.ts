@@ -1,4 +1,4 @@
-import type { Matchup, Mode, PairHistory, PairingPlayer, PairMatrix } from "./types";
+import type { FixedPair, Matchup, Mode, PairHistory, PairingPlayer, PairMatrix } from "./types";
 
 export interface PartnershipCounts {
   playedCount: number;
@@ -59,11 +59,17 @@ export function recordMatchups(history: PairHistory, matchups: Matchup[]): void 
 }
 
 /** True for only one order of `first` and `second`, so that each team is counted once. */
-function isValidTeam(mode: Mode, first: PairingPlayer, second: PairingPlayer): boolean {
+export function isValidTeam(mode: Mode, first: PairingPlayer, second: PairingPlayer): boolean {
   if (mode === "mixed") {
     return first.gender === "M" && second.gender === "F";
   }
   return mode === "doubles" && first.index < second.index;
+}
+
+/** Teams that hold a member of a fixed pair do not count toward the partner cycle. */
+function filterCyclePlayers(players: PairingPlayer[], fixedPairs: FixedPair[]): PairingPlayer[] {
+  const fixedIndexes = fixedPairs.flat();
+  return players.filter((player) => !fixedIndexes.includes(player.index));
 }
 
 /** Counts the valid teams among `players`, and those with a non-zero `partnerCount`. */
@@ -71,9 +77,11 @@ export function countPartnerships(
   partnerCount: PairMatrix<number>,
   mode: Mode,
   players: PairingPlayer[],
+  fixedPairs: FixedPair[],
 ): PartnershipCounts {
-  const teamCounts = players.flatMap((first) =>
-    players
+  const cyclePlayers = filterCyclePlayers(players, fixedPairs);
+  const teamCounts = cyclePlayers.flatMap((first) =>
+    cyclePlayers
       .filter((second) => isValidTeam(mode, first, second))
       .map((second) => partnerCount[first.index][second.index]),
   );
@@ -108,9 +116,13 @@ export function resetPartnersIfComplete(
   history: PairHistory,
   mode: Mode,
   players: PairingPlayer[],
+  fixedPairs: FixedPair[],
 ): void {
   // Singles has no valid team, so the check would scan every pair and never stop early.
-  if (mode !== "singles" && isPartnerCycleComplete(history, mode, players)) {
+  if (
+    mode !== "singles" &&
+    isPartnerCycleComplete(history, mode, filterCyclePlayers(players, fixedPairs))
+  ) {
     history.partnerCount = createMatrix(history.partnerCount.length, 0);
     history.partnerResetCount += 1;
   }

@@ -1,12 +1,14 @@
 import { countCourtsInUse, createRestQueues, getPlayersPerMatch, getTeamSize } from "./courts";
+import { isValidTeam } from "./pairHistory";
 import { createCostTable, type CostTable } from "./score";
 import { selectPlayers, type Selection } from "./selection";
-import type { Matchup, PairingRequest } from "./types";
+import type { FixedPair, Matchup, PairingRequest } from "./types";
 
 /** Defines the valid layouts of one round and their costs. */
 export interface SearchSpace {
   /** The number of courts in use. */
   courtCount: number;
+  courtNumbers: number[];
   teamSize: number;
   courtSlotCount: number;
   /** The indexes of all active players. */
@@ -14,30 +16,33 @@ export interface SearchSpace {
   /** One selection for each rest queue. */
   selections: Selection[];
   costs: CostTable;
-  /** Empty when no layout is excluded. */
-  excludedMatchups: Matchup[];
+  /** In Mixed Doubles, the man is first. */
+  fixedPairs: FixedPair[];
+  excludedMatchups: Matchup[][];
 }
 
-/** False only for one singles court where the selection order determines both players. */
-export function hasMultipleLayouts(space: SearchSpace): boolean {
-  return (
-    space.courtSlotCount > 2 ||
-    space.selections.some(({ tiedIndexes, openSlotCount }) => tiedIndexes.length > openSlotCount)
-  );
+function orderFixedPairs({ mode, players, fixedPairs }: PairingRequest): FixedPair[] {
+  return fixedPairs.map((pair) => {
+    const [first, second] = players.filter((player) => pair.includes(player.index));
+    return isValidTeam(mode, first, second)
+      ? [first.index, second.index]
+      : [second.index, first.index];
+  });
 }
 
 export function createSearchSpace(request: PairingRequest): SearchSpace {
-  const { mode, players, excludedMatchups = [], fixedRestingIndexes = [] } = request;
-  const eligiblePlayers = players.filter((player) => !fixedRestingIndexes.includes(player.index));
-  const courtCount = countCourtsInUse(mode, request.courtCount, eligiblePlayers);
+  const { mode, players, excludedMatchups, forcedRestingIndexes } = request;
+  const eligiblePlayers = players.filter((player) => !forcedRestingIndexes.includes(player.index));
+  const courtCount = countCourtsInUse(mode, request.courtNumbers.length, eligiblePlayers);
   if (courtCount === 0) {
     throw new RangeError(
       `players must fill at least one court in mode "${mode}", received ${eligiblePlayers.length}`,
     );
   }
   const teamSize = getTeamSize(mode);
-  const space: SearchSpace = {
+  return {
     courtCount,
+    courtNumbers: request.courtNumbers,
     teamSize,
     courtSlotCount: courtCount * getPlayersPerMatch(mode),
     playerIndexes: players.map((player) => player.index),
@@ -45,7 +50,7 @@ export function createSearchSpace(request: PairingRequest): SearchSpace {
       selectPlayers(queue.players, courtCount * queue.slotsPerCourt),
     ),
     costs: createCostTable(request.pairHistory, teamSize),
-    excludedMatchups: [],
+    fixedPairs: orderFixedPairs(request),
+    excludedMatchups,
   };
-  return hasMultipleLayouts(space) ? { ...space, excludedMatchups } : space;
 }

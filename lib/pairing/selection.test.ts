@@ -6,13 +6,13 @@ function createPlayers(...overrides: object[]) {
     gender: null,
     played: 0,
     rested: 0,
-    restedLastRound: false,
+    restStreak: 0,
     ...override,
   }));
 }
 
 test("selects a player who rested last round before one with a higher rest count", () => {
-  const players = createPlayers({ rested: 5 }, { rested: 1, restedLastRound: true });
+  const players = createPlayers({ rested: 5 }, { rested: 1, restStreak: 1 });
 
   expect(selectPlayers(players, 1).tiedIndexes).toEqual([1]);
 });

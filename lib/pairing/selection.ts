@@ -10,9 +10,9 @@ export interface Selection {
 }
 
 /** Negative when `first` has the higher priority to play. */
-function comparePriority(first: PairingPlayer, second: PairingPlayer): number {
+export function comparePriority(first: PairingPlayer, second: PairingPlayer): number {
   return (
-    Number(second.restedLastRound) - Number(first.restedLastRound) ||
+    Number(second.restStreak > 0) - Number(first.restStreak > 0) ||
     second.rested - first.rested ||
     first.played - second.played
   );
@@ -27,16 +27,4 @@ export function selectPlayers(players: PairingPlayer[], slotCount: number): Sele
     tiedIndexes: tiedPlayers.map((player) => player.index),
     openSlotCount: slotCount - requiredPlayers.length,
   };
-}
-
-/** Mutates the counters of `players`, who are all the players of one round. */
-export function recordParticipation(players: PairingPlayer[], restingIndexes: number[]): void {
-  for (const player of players) {
-    player.restedLastRound = restingIndexes.includes(player.index);
-    if (player.restedLastRound) {
-      player.rested += 1;
-    } else {
-      player.played += 1;
-    }
-  }
 }

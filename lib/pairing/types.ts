@@ -6,12 +6,14 @@ export type Mode = (typeof MODES)[number];
 export const GENDERS = ["M", "F"] as const;
 export type Gender = (typeof GENDERS)[number];
 
+/** Created and updated only by the functions of participation.ts, apart from `rested`. */
 export interface PairingPlayer {
   index: number;
   gender: Gender | null;
   played: number;
   rested: number;
-  restedLastRound: boolean;
+  /** The number of consecutive rests that end with the previous round. */
+  restStreak: number;
 }
 
 export interface Matchup {
@@ -19,11 +21,20 @@ export interface Matchup {
   sideB: number[];
 }
 
+export interface CourtMatchup extends Matchup {
+  /** The venue's number for the court. */
+  court: number;
+}
+
 /** One round: a matchup for each court in use, and the active players who rest. */
 export interface Lineup {
-  matchups: Matchup[];
+  /** In ascending order of `court`. */
+  matchups: CourtMatchup[];
   restingIndexes: number[];
 }
+
+/** The indexes of two players who are partners whenever both play. */
+export type FixedPair = [number, number];
 
 /** A symmetric matrix with one cell for each pair of player indexes. */
 export type PairMatrix<Cell> = Cell[][];
@@ -41,12 +52,15 @@ export interface PairHistory {
 
 export interface PairingRequest {
   mode: Mode;
-  courtCount: number;
+  /** The available courts in ascending order. The lowest numbers are used first. */
+  courtNumbers: number[];
   /** The active players. */
   players: PairingPlayer[];
   pairHistory: PairHistory;
-  /** Set by Regenerate: the result differs from these matchups if any other layout is valid. */
-  excludedMatchups?: Matchup[];
-  /** Set by Regenerate: these players rest, so the rest counters do not change. */
-  fixedRestingIndexes?: number[];
+  /** Both members of each pair are in `players`. */
+  fixedPairs: FixedPair[];
+  /** Players who rest whatever their priority: sit-outs, or the rests that Regenerate keeps. */
+  forcedRestingIndexes: number[];
+  /** Every set of matchups already shown for this round. */
+  excludedMatchups: Matchup[][];
 }

@@ -69,7 +69,7 @@ describe("rejoin", () => {
     expect(getPlayerCounters(session, "p5")).toMatchObject({
       rested: 1,
       restedOffset: 0,
-      restedLastRound: false,
+      restStreak: 0,
     });
   });
 

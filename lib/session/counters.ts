@@ -5,7 +5,11 @@ import {
   recordMatchups,
   resetPartnersIfComplete,
 } from "@/lib/pairing/pairHistory";
-import { recordParticipation } from "@/lib/pairing/selection";
+import {
+  createPairingPlayer,
+  recordAbsence,
+  recordParticipation,
+} from "@/lib/pairing/participation";
 import type { Mode, PairHistory, PairingPlayer, PairMatrix } from "@/lib/pairing/types";
 
 import { convertRoundsToLineups } from "./lineups";
@@ -39,11 +43,8 @@ function createPlayerCounters(
 ): PlayerCounters {
   return {
     ...player,
-    index,
-    played: 0,
-    rested: 0,
+    ...createPairingPlayer(index, player.gender),
     restedOffset: 0,
-    restedLastRound: false,
     joinedRound: nextRoundNumber,
     lastActiveRound: 0,
   };
@@ -61,14 +62,14 @@ function applyRestedOffsets(roster: PlayerCounters[], previousRoundNumber: numbe
     const offset = Math.max(0, meanRested - arrival.rested);
     arrival.rested += offset;
     arrival.restedOffset += offset;
-    arrival.restedLastRound = false;
+    recordAbsence(arrival);
   }
 }
 
 /** Applies the effects of arrivals and departures since the previous round. */
 function applyRoster(mode: Mode, roster: PlayerCounters[], pairHistory: PairHistory): void {
   applyRestedOffsets(roster, pairHistory.roundCount);
-  resetPartnersIfComplete(pairHistory, mode, roster);
+  resetPartnersIfComplete(pairHistory, mode, roster, []);
 }
 
 /** Replays the rounds in order. No counter is stored, so none needs reversing. */
@@ -90,11 +91,11 @@ export function deriveCounters(session: Session): SessionCounters {
       player.joinedRound = Math.min(player.joinedRound, round.number);
       player.lastActiveRound = round.number;
     }
-    recordParticipation(roster, lineup.restingIndexes);
+    recordParticipation(roster, lineup);
     recordMatchups(pairHistory, lineup.matchups);
     // A reset replaces the matrix, so this reference keeps the counts from before it.
     latestCyclePartnerCount = pairHistory.partnerCount;
-    resetPartnersIfComplete(pairHistory, mode, roster);
+    resetPartnersIfComplete(pairHistory, mode, roster, []);
   });
 
   applyRoster(mode, filterActivePlayers(players), pairHistory);

@@ -1,8 +1,9 @@
 // Decides whether a round can be generated or regenerated, and builds the engine's request.
+import range from "lodash/range";
 import xor from "lodash/xor";
 
 import { MAX_ROUND_COUNT } from "@/constants/limits";
-import { createSearchSpace, hasMultipleLayouts } from "@/lib/pairing/searchSpace";
+import { hasAlternativeLineup } from "@/lib/pairing/generateRound";
 import type { PairingRequest } from "@/lib/pairing/types";
 
 import { deriveCounters } from "./counters";
@@ -33,9 +34,12 @@ export function createNextRoundRequest(session: Session): PairingRequest {
   const { players, pairHistory } = deriveCounters(session);
   return {
     mode: session.mode,
-    courtCount: session.courts,
+    courtNumbers: range(1, session.courts + 1),
     players: filterActivePlayers(players),
     pairHistory,
+    fixedPairs: [],
+    forcedRestingIndexes: [],
+    excludedMatchups: [],
   };
 }
 
@@ -45,8 +49,8 @@ export function createRegenerateRequest(session: Session, currentRound: Round): 
     !hasRosterChanged(session, currentRound) && canRearrangePlayers(session, currentRound);
   return {
     ...createNextRoundRequest({ ...session, rounds: session.rounds.slice(0, -1) }),
-    excludedMatchups: lineup.matchups,
-    fixedRestingIndexes: keepsRestingPlayers ? lineup.restingIndexes : [],
+    excludedMatchups: [lineup.matchups],
+    forcedRestingIndexes: keepsRestingPlayers ? lineup.restingIndexes : [],
   };
 }
 
@@ -70,6 +74,6 @@ export function findRegenerateBlocker(
   const hasAlternative =
     canRearrangePlayers(session, currentRound) ||
     hasRosterChanged(session, currentRound) ||
-    hasMultipleLayouts(createSearchSpace(createRegenerateRequest(session, currentRound)));
+    hasAlternativeLineup(createRegenerateRequest(session, currentRound));
   return hasAlternative ? null : "noAlternative";
 }

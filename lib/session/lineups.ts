@@ -7,7 +7,8 @@ export function convertRoundsToLineups(players: Player[], rounds: Round[]): Line
   const indexById = Object.fromEntries(players.map((player, index) => [player.id, index]));
   const getIndex = (playerId: string): number => indexById[playerId];
   return rounds.map((round) => ({
-    matchups: round.matches.map(({ sideA, sideB }) => ({
+    matchups: round.matches.map(({ court, sideA, sideB }) => ({
+      court,
       sideA: sideA.map(getIndex),
       sideB: sideB.map(getIndex),
     })),
@@ -26,9 +27,9 @@ export function convertLineupToRound(
     id: `r${roundNumber}`,
     number: roundNumber,
     createdAt,
-    matches: lineup.matchups.map(({ sideA, sideB }, courtIndex) => ({
-      id: `r${roundNumber}c${courtIndex + 1}`,
-      court: courtIndex + 1,
+    matches: lineup.matchups.map(({ court, sideA, sideB }) => ({
+      id: `r${roundNumber}c${court}`,
+      court,
       sideA: sideA.map(getId),
       sideB: sideB.map(getId),
       winner: null,

@@ -16,6 +16,7 @@ export function getPartnershipProgress(mode: Mode, counters: SessionCounters): P
     latestCyclePartnerCount,
     mode,
     filterActivePlayers(counters.players),
+    [],
   );
   if (pairHistory.partnerResetCount > (partnerCycleIndexes.at(-1) ?? 0)) {
     return { ...counts, cycleEvent: "completed" };

@@ -22,8 +22,8 @@ export interface SessionStats {
   maxRestDifference: number;
 }
 
-function countNonNullCells(row: (number | null)[]): number {
-  return row.filter((cell) => cell !== null).length;
+function countRecordedCells(row: (number | null)[]): number {
+  return row.filter(Boolean).length;
 }
 
 function getMaxRestDifference(players: PlayerCounters[]): number {
@@ -53,8 +53,8 @@ export function deriveStats(
         wins,
         losses,
         winRate: wins + losses === 0 ? null : wins / (wins + losses),
-        distinctPartnerCount: countNonNullCells(pairHistory.lastPartnerRound[player.index]),
-        distinctOpponentCount: countNonNullCells(pairHistory.lastOpponentRound[player.index]),
+        distinctPartnerCount: countRecordedCells(pairHistory.lastPartnerRound[player.index]),
+        distinctOpponentCount: countRecordedCells(pairHistory.lastOpponentRound[player.index]),
       };
     }),
     roundCount: session.rounds.length,
