@@ -1,4 +1,4 @@
-// Checks the privacy guarantees of a release: Android permissions, backup, and bundle contents.
+// Checks the native configuration and the bundle contents of a release.
 import assert from "node:assert/strict";
 import { execFileSync } from "node:child_process";
 import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync, symlinkSync } from "node:fs";
@@ -11,6 +11,7 @@ import { runCommand } from "../runCommand";
 
 type AndroidManifest = AndroidConfig.Manifest.AndroidManifest;
 
+const MIN_DATABASE_SIZE_MB = 100;
 const FORBIDDEN_SOURCE_PATTERN =
   /^\/?(dev|test)\/|\.test\.tsx?$|node_modules\/(react-native-web|react-dom)\//;
 
@@ -24,9 +25,24 @@ function listRequestedPermissions({ manifest }: AndroidManifest): string[] {
     .map((permission) => permission.$["android:name"]);
 }
 
-function checkReleaseManifest(): void {
-  const config = JSON.parse(runExpo(["config", "--type", "introspect", "--json"]));
-  const manifest: AndroidManifest = config._internal.modResults.android.manifest;
+function checkSceneSupport(infoPlist: Record<string, unknown>): void {
+  assert.ok(
+    infoPlist.UIApplicationSceneManifest,
+    "Info.plist must declare UIApplicationSceneManifest, which the iOS 27 SDK requires",
+  );
+  console.log("iOS Info.plist: scene life cycle enabled");
+}
+
+function checkDatabaseSize(gradleProperties: { key?: string; value?: string }[]): void {
+  const sizeMb = gradleProperties.find(({ key }) => key === "AsyncStorage_db_size_in_MB")?.value;
+  assert.ok(
+    Number(sizeMb) >= MIN_DATABASE_SIZE_MB,
+    `AsyncStorage_db_size_in_MB must be at least ${MIN_DATABASE_SIZE_MB}, received ${sizeMb}`,
+  );
+  console.log(`Android database limit: ${sizeMb} MB`);
+}
+
+function checkReleaseManifest(manifest: AndroidManifest): void {
   const application = AndroidConfig.Manifest.getMainApplicationOrThrow(manifest);
   assert.deepEqual(
     {
@@ -83,7 +99,11 @@ function checkBundle(platform: string, outputDirectory: string): void {
 }
 
 runCommand(async () => {
-  checkReleaseManifest();
+  const config = JSON.parse(runExpo(["config", "--type", "introspect", "--json"]));
+  const { android, ios } = config._internal.modResults;
+  checkSceneSupport(ios.infoPlist);
+  checkDatabaseSize(android.gradleProperties);
+  checkReleaseManifest(android.manifest);
   const projectDirectory = mkdtempSync(path.join(tmpdir(), "dinkwheel-prebuild-"));
   try {
     await checkDebugManifest(projectDirectory);
