@@ -1,6 +1,6 @@
 import { useFonts } from "expo-font";
 import { StatusBar } from "expo-status-bar";
-import { useEffect, useMemo, useState, type ReactElement } from "react";
+import { useEffect, useState, type ReactElement } from "react";
 import { ErrorBoundary } from "react-error-boundary";
 import { ActivityIndicator, StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
@@ -9,17 +9,16 @@ import { Provider } from "react-redux";
 
 import { StorageAnnouncer } from "@/components/storage/StorageNotice";
 import { ICON_FONT } from "@/components/ui/Icon";
-import { DeviceContext, type Device } from "@/hooks/useDevice";
 import { useStoreLoader } from "@/hooks/useStoreLoader";
 import { useTheme } from "@/hooks/useTheme";
 import { RootNavigator } from "@/navigation/RootNavigator";
 import { CrashScreen } from "@/screens/CrashScreen";
 import { LoadFailureScreen } from "@/screens/LoadFailureScreen";
-import { preventConcurrentDialogs } from "@/services/dialog";
+import { createDevice, DeviceContext, type DeviceDependencies } from "@/services/device";
 import type { PersistenceDependencies } from "@/services/persistence";
 
 /** Everything that the app takes from the device. The entry point supplies it. */
-export interface AppProps extends PersistenceDependencies, Device {
+export interface AppProps extends PersistenceDependencies, DeviceDependencies {
   hideSplashScreen: () => void;
 }
 
@@ -68,12 +67,8 @@ function AppContent({ hideSplashScreen, ...dependencies }: AppProps): ReactEleme
 }
 
 export function App(props: AppProps): ReactElement {
-  const { showDialog, announceMessage } = props;
   const theme = useTheme();
-  const device = useMemo(
-    () => ({ showDialog: preventConcurrentDialogs(showDialog), announceMessage }),
-    [showDialog, announceMessage],
-  );
+  const [device] = useState(() => createDevice(props));
 
   return (
     <GestureHandlerRootView style={[styles.fill, { backgroundColor: theme.background }]}>

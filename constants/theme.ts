@@ -1,9 +1,16 @@
-import type { TextStyle } from "react-native";
+import type { TextStyle, ViewStyle } from "react-native";
 
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 28 } as const;
 export const RADIUS = { sm: 12, md: 16, lg: 20, xl: 26, pill: 999 } as const;
 export const MIN_TOUCH_SIZE = 48;
-export const MAX_CONTENT_WIDTH = 640;
+
+/** The padded, centred column that holds a screen's content. */
+export const COLUMN_STYLE = {
+  width: "100%",
+  maxWidth: 640,
+  alignSelf: "center",
+  paddingHorizontal: SPACING.lg,
+} as const satisfies ViewStyle;
 
 export const TYPOGRAPHY = {
   display: { fontSize: 32, fontWeight: "900", letterSpacing: -0.8 },

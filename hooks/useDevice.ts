@@ -1,14 +1,6 @@
-import { createContext, use } from "react";
+import { use } from "react";
 
-import type { ShowDialog } from "@/services/dialog";
-
-export interface Device {
-  showDialog: ShowDialog;
-  /** Speaks `message` through the screen reader. */
-  announceMessage: (message: string) => void;
-}
-
-export const DeviceContext = createContext<Device | null>(null);
+import { DeviceContext, type Device } from "@/services/device";
 
 export function useDevice(): Device {
   const device = use(DeviceContext);

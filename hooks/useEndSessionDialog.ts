@@ -1,6 +1,6 @@
 import { endSession, type EndSessionChoice } from "@/slices/sessionThunks";
 
-import { useAppDispatch } from "./redux";
+import { useAppDispatch } from "./useAppDispatch";
 import { useDevice } from "./useDevice";
 
 /** Returns a function that asks how to end the active session. It resolves to false on cancel. */

@@ -11,7 +11,7 @@ import type { ReactElement } from "react";
 
 import { EndSessionButton } from "@/components/round/EndSessionButton";
 import { RADIUS, type Theme } from "@/constants/theme";
-import { useAppSelector } from "@/hooks/redux";
+import { useAppSelector } from "@/hooks/useAppSelector";
 import { useTheme } from "@/hooks/useTheme";
 import { HistoryScreen } from "@/screens/HistoryScreen";
 import { HomeScreen } from "@/screens/HomeScreen";

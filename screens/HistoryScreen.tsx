@@ -6,7 +6,7 @@ import { SavedSessionRow } from "@/components/history/SavedSessionRow";
 import { AppText } from "@/components/ui/AppText";
 import { ListSeparator } from "@/components/ui/ListSeparator";
 import { SPACING } from "@/constants/theme";
-import { useAppSelector } from "@/hooks/redux";
+import { useAppSelector } from "@/hooks/useAppSelector";
 import { useContentStyle } from "@/hooks/useContentStyle";
 import type { ScreenProps } from "@/navigation/routes";
 import { selectSavedSessions } from "@/slices/selectors";

@@ -5,7 +5,7 @@ import { ResumeBanner } from "@/components/home/ResumeBanner";
 import { BannerCard } from "@/components/ui/BannerCard";
 import { Button } from "@/components/ui/Button";
 import { ScrollScreen } from "@/components/ui/ScrollScreen";
-import { useAppSelector } from "@/hooks/redux";
+import { useAppSelector } from "@/hooks/useAppSelector";
 import type { ScreenProps } from "@/navigation/routes";
 import { selectActiveSession, selectSessions } from "@/slices/selectors";
 

@@ -4,7 +4,7 @@ import { GenderBadge } from "@/components/players/GenderBadge";
 import { PlayerStatusChip } from "@/components/players/PlayerStatusChip";
 import { Sheet } from "@/components/sheets/Sheet";
 import { OptionGrid } from "@/components/ui/OptionGrid";
-import { useSession } from "@/hooks/redux";
+import { useSession } from "@/hooks/useSession";
 import type { ScreenProps } from "@/navigation/routes";
 import { formatNameAndStatus } from "@/utils/format";
 

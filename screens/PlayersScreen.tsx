@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { AddPlayerButton } from "@/components/players/AddPlayerButton";
 import { PlayerRow } from "@/components/players/PlayerRow";
 import { Sheet } from "@/components/sheets/Sheet";
-import { useSession } from "@/hooks/redux";
+import { useSession } from "@/hooks/useSession";
 import { getCourtUsage } from "@/lib/session/courtUsage";
 import type { ScreenProps } from "@/navigation/routes";
 import { selectCounters } from "@/slices/selectors";

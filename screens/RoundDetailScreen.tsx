@@ -7,7 +7,7 @@ import { RoundStatusBanner } from "@/components/roundHistory/RoundStatusBanner";
 import { Button } from "@/components/ui/Button";
 import { PinnedHeader } from "@/components/ui/PinnedHeader";
 import { ScrollScreen } from "@/components/ui/ScrollScreen";
-import { useSession } from "@/hooks/redux";
+import { useSession } from "@/hooks/useSession";
 import { findCurrentRound, findRound } from "@/lib/session/rounds";
 import type { ScreenProps } from "@/navigation/routes";
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 
 import { RoundHistory } from "@/components/roundHistory/RoundHistory";
-import { useSession } from "@/hooks/redux";
+import { useSession } from "@/hooks/useSession";
 import type { ScreenProps } from "@/navigation/routes";
 
 export function RoundHistoryScreen({ route }: ScreenProps<"RoundHistory">): ReactElement | null {

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 
 import { Sheet } from "@/components/sheets/Sheet";
 import { OptionGrid } from "@/components/ui/OptionGrid";
-import { useSession } from "@/hooks/redux";
+import { useSession } from "@/hooks/useSession";
 import type { ScreenProps } from "@/navigation/routes";
 import { formatCount } from "@/utils/format";
 

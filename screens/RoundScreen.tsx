@@ -10,7 +10,7 @@ import { RoundSummary } from "@/components/round/RoundSummary";
 import { SessionLinks } from "@/components/round/SessionLinks";
 import { Notice } from "@/components/ui/Notice";
 import { ScrollScreen } from "@/components/ui/ScrollScreen";
-import { useAppSelector } from "@/hooks/redux";
+import { useAppSelector } from "@/hooks/useAppSelector";
 import { getCourtUsage } from "@/lib/session/courtUsage";
 import { findCurrentRound } from "@/lib/session/rounds";
 import { selectActiveSession } from "@/slices/selectors";

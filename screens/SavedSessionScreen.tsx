@@ -6,15 +6,17 @@ import { StatsOverview } from "@/components/stats/StatsOverview";
 import { AppText } from "@/components/ui/AppText";
 import { PinnedHeader } from "@/components/ui/PinnedHeader";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
-import { useSession } from "@/hooks/redux";
+import { useSession } from "@/hooks/useSession";
+import { useTimeFormat } from "@/hooks/useTimeFormat";
 import type { ScreenProps } from "@/navigation/routes";
-import { formatDateTime, formatSessionSize, MODE_NAMES } from "@/utils/format";
+import { formatSessionSize, MODE_NAMES } from "@/utils/format";
 
 const TABS = ["rounds", "stats"] as const;
 
 export function SavedSessionScreen({ route }: ScreenProps<"SavedSession">): ReactElement | null {
   const session = useSession(route.params.sessionId);
   const [tab, setTab] = useState<(typeof TABS)[number]>("rounds");
+  const { formatDateTime } = useTimeFormat();
   if (!session) {
     return null;
   }

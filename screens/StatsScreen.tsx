@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 
 import { StatsOverview } from "@/components/stats/StatsOverview";
-import { useSession } from "@/hooks/redux";
+import { useSession } from "@/hooks/useSession";
 import type { ScreenProps } from "@/navigation/routes";
 
 export function StatsScreen({ route }: ScreenProps<"Stats">): ReactElement | null {

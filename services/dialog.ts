@@ -13,7 +13,10 @@ export interface DialogRequest<Value> {
   actions: [DialogAction<Value>] | [DialogAction<Value>, DialogAction<Value>];
 }
 
-/** Resolves to the value of the chosen action, or to `null` on cancel. */
+/**
+ * Resolves to the value of the chosen action, or to `null` on cancel. Android drops an alert that
+ * is requested while the app is paused, so the promise may never settle: hold no lock across it.
+ */
 export type ShowDialog = <const Value>(request: DialogRequest<Value>) => Promise<Value | null>;
 
 export function showNativeDialog<Value>({
@@ -35,20 +38,4 @@ export function showNativeDialog<Value>({
     }
     Alert.alert(title, message, buttons, { cancelable: true, onDismiss: cancelDialog });
   });
-}
-
-/** A request made while a dialog is open resolves to `null`, so a repeated tap opens one dialog. */
-export function preventConcurrentDialogs(showDialog: ShowDialog): ShowDialog {
-  let isOpen = false;
-  return async (request) => {
-    if (isOpen) {
-      return null;
-    }
-    isOpen = true;
-    try {
-      return await showDialog(request);
-    } finally {
-      isOpen = false;
-    }
-  };
 }

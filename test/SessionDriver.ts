@@ -5,6 +5,7 @@ import { addPlayer, setPlayerStatus, setWinner } from "@/slices/sessionSlice";
 import { generateNextRound, regenerateRound, startSession } from "@/slices/sessionThunks";
 import { createReduxStore, type ReduxStore } from "@/store";
 
+import { ROUND_DURATION_MS, type ManualClock } from "./ManualClock";
 import { createSeededDependencies, getActiveSession } from "./seededStore";
 
 export interface SessionOptions {
@@ -18,6 +19,7 @@ export interface SessionOptions {
 /** Runs a session through the Redux actions, with rounds from the pairing engine. */
 export class SessionDriver {
   readonly reduxStore: ReduxStore;
+  private readonly clock: ManualClock;
 
   constructor({
     mode = "doubles",
@@ -26,7 +28,9 @@ export class SessionDriver {
     seed,
     startTime,
   }: SessionOptions = {}) {
-    this.reduxStore = createReduxStore(createSeededDependencies(seed, startTime));
+    const dependencies = createSeededDependencies(seed, startTime);
+    this.clock = dependencies.clock;
+    this.reduxStore = createReduxStore(dependencies);
     this.reduxStore.dispatch(startSession(resolveSetup({ mode, courtCount, playerCount })));
   }
 
@@ -40,6 +44,7 @@ export class SessionDriver {
 
   generateRounds(roundCount: number): this {
     for (let index = 0; index < roundCount; index++) {
+      this.clock.advanceTime(ROUND_DURATION_MS);
       this.reduxStore.dispatch(generateNextRound(this.session.rounds.length + 1));
     }
     return this;

@@ -6,6 +6,7 @@ import { convertLineupToRound } from "@/lib/session/lineups";
 import type { Session, Side } from "@/lib/session/schema";
 import { createSession, resolveSetup } from "@/lib/session/setup";
 
+import { ROUND_DURATION_MS } from "./ManualClock";
 import { createSeededDependencies } from "./seededStore";
 import type { SessionOptions } from "./SessionDriver";
 
@@ -35,7 +36,7 @@ export interface SessionDefinition extends SessionOptions {
 /** Builds an active session with explicit rounds. */
 export function buildSession(definition: SessionDefinition = {}): Session {
   const { mode = "doubles", courtCount = 1, playerCount, rounds = [], leftIds = [] } = definition;
-  const { createUuid, getCurrentTime } = createSeededDependencies(
+  const { createUuid, getCurrentTime, clock } = createSeededDependencies(
     definition.seed,
     definition.startTime,
   );
@@ -54,7 +55,7 @@ export function buildSession(definition: SessionDefinition = {}): Session {
       session.players,
       lineup,
       roundIndex + 1,
-      getCurrentTime().toISOString(),
+      clock.advanceTime(ROUND_DURATION_MS).toISOString(),
     );
     lineup.matchups.forEach(({ winner }, courtIndex) => {
       round.matches[courtIndex].winner = winner;

@@ -2,44 +2,28 @@ import { act, render, screen } from "@testing-library/react-native";
 
 import { App } from "@/App";
 import type { Session } from "@/lib/session/schema";
-import type { DialogRequest, ShowDialog } from "@/services/dialog";
 
+import { FakeDialog } from "./FakeDialog";
 import { createSeededDependencies } from "./seededStore";
 import { serializeSessions } from "./storedValues";
 
-/** Stands in for the native dialog. */
-class FakeDialog {
-  readonly requests: DialogRequest<unknown>[] = [];
-  private closeDialog: ((label: string) => void) | null = null;
-
-  showDialog: ShowDialog = (request) =>
-    new Promise((resolve) => {
-      this.requests.push(request);
-      this.closeDialog = (label) => {
-        const action = request.actions.find((candidate) => candidate.label === label);
-        if (!action && label !== "Cancel") {
-          throw new Error(`dialog "${request.title}" has no action with label "${label}"`);
-        }
-        this.closeDialog = null;
-        resolve(action?.value ?? null);
-      };
-    });
-
-  async chooseAction(label: string) {
-    const { closeDialog } = this;
-    if (!closeDialog) {
-      throw new Error(`no dialog is open for action "${label}"`);
-    }
-    await act(async () => closeDialog(label));
-  }
-}
-
-/** The stand-ins for one phone. Storage outlives a launch. */
+/** The stand-ins for one phone. Storage outlives a launch, and Jest's fake timers are the clock. */
 export function createTestDevice(storedValue: string | null = null) {
   const dependencies = createSeededDependencies(42);
   dependencies.store.value = storedValue;
+  const appStateListeners = new Set<() => void>();
+  const releaseWakeLock = jest.fn();
   return {
     ...dependencies,
+    getCurrentTime: () => new Date(),
+    is24HourClock: jest.fn(() => false),
+    acquireWakeLock: jest.fn(() => releaseWakeLock),
+    releaseWakeLock,
+    subscribeToAppState: (listener: () => void) => {
+      appStateListeners.add(listener);
+      return () => void appStateListeners.delete(listener);
+    },
+    emitAppStateChange: () => act(async () => appStateListeners.forEach((listener) => listener())),
     dialog: new FakeDialog(),
     announceMessage: jest.fn(),
     hideSplashScreen: jest.fn(),

@@ -6,29 +6,24 @@ import { selectActiveSession } from "@/slices/selectors";
 import type { ReduxStore } from "@/store";
 
 import { InMemoryStore } from "./InMemoryStore";
+import { ManualClock } from "./ManualClock";
 
 export interface SeededDependencies extends PersistenceDependencies {
   store: InMemoryStore;
   backupStore: InMemoryStore;
+  clock: ManualClock;
 }
 
-/** In local time, so that formatted dates are the same in every time zone. */
-const DEFAULT_START_TIME = new Date(2027, 0, 5, 18, 0);
-const CLOCK_STEP_MS = 12 * 60 * 1000;
-
-/** The clock returns `startTime` first, and advances 12 minutes on each read. */
-export function createSeededDependencies(
-  seed: number = 1,
-  startTime: Date = DEFAULT_START_TIME,
-): SeededDependencies {
+export function createSeededDependencies(seed: number = 1, startTime?: Date): SeededDependencies {
   const random = createRandomSource(seed);
   const createHexDigit = (): string => Math.floor(random() * 16).toString(16);
-  let clockReadCount = 0;
+  const clock = new ManualClock(startTime);
   return {
     store: new InMemoryStore(),
     backupStore: new InMemoryStore(),
     createUuid: () => "xxxxxxxx-xxxx-4xxx-8xxx-xxxxxxxxxxxx".replace(/x/g, createHexDigit),
-    getCurrentTime: () => new Date(startTime.getTime() + CLOCK_STEP_MS * clockReadCount++),
+    clock,
+    getCurrentTime: clock.getCurrentTime,
   };
 }
 

@@ -1,5 +1,7 @@
 import { format } from "node:util";
 
+import { DEFAULT_START_TIME } from "./ManualClock";
+
 jest.mock(
   "react-native-safe-area-context",
   () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
@@ -12,6 +14,7 @@ jest.mock("@react-native-async-storage/async-storage", () =>
 let consoleMessages: string[] = [];
 
 beforeEach(() => {
+  jest.useFakeTimers({ now: DEFAULT_START_TIME, doNotFake: ["setImmediate", "nextTick"] });
   consoleMessages = [];
   for (const method of ["warn", "error"] as const) {
     jest

@@ -1,9 +1,17 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
+import { TAP_INTERVAL_MS } from "./ManualClock";
 import { getButton, getWinButton, type Name } from "./screenQueries";
 
+const REPEATED_TAP_DELAY_MS = 150;
+
+export async function advanceTime(durationMs: number) {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
 /** Does not await the press handler, which stays pending while its dialog is open. */
-async function pressElement(element: ReturnType<typeof getButton>) {
+async function pressElement(element: ReturnType<typeof getButton>, delayMs = TAP_INTERVAL_MS) {
+  jest.setSystemTime(Date.now() + delayMs);
   await act(async () => {
     fireEvent.press(element);
   });
@@ -21,9 +29,15 @@ export async function pressButtons(...names: Name[]) {
   }
 }
 
+/** Presses 150 ms after the previous press, as the second half of a double tap does. */
+export async function pressButtonRapidly(name: Name) {
+  await pressElement(getButton(name), REPEATED_TAP_DELAY_MS);
+}
+
 /** Presses twice before React renders the result of the first press. */
 export async function doubleTapButton(name: Name) {
   const button = getButton(name);
+  jest.setSystemTime(Date.now() + TAP_INTERVAL_MS);
   await act(async () => {
     fireEvent.press(button);
     fireEvent.press(button);

@@ -1,5 +1,3 @@
-import dayjs from "dayjs";
-
 import type { Gender, Mode } from "@/lib/pairing/types";
 import type { PlayerCounters } from "@/lib/session/counters";
 import type { QueueUsage } from "@/lib/session/courtUsage";
@@ -77,12 +75,4 @@ export function formatSessionSize({ courts, players, rounds }: Session): string 
     formatPlayerCount(players.length),
     formatCount(rounds.length, "round"),
   ].join(" · ");
-}
-
-export function formatTime(timestamp: string): string {
-  return dayjs(timestamp).format("h:mm A");
-}
-
-export function formatDateTime(timestamp: string): string {
-  return `${dayjs(timestamp).format("ddd D MMM YYYY")}, ${formatTime(timestamp)}`;
 }

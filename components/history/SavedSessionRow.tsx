@@ -9,12 +9,13 @@ import { Card } from "@/components/ui/Card";
 import { Icon } from "@/components/ui/Icon";
 import { Touchable } from "@/components/ui/Touchable";
 import { RADIUS, SPACING } from "@/constants/theme";
-import { useAppDispatch } from "@/hooks/redux";
+import { useAppDispatch } from "@/hooks/useAppDispatch";
 import { useDevice } from "@/hooks/useDevice";
 import { useTheme } from "@/hooks/useTheme";
+import { useTimeFormat } from "@/hooks/useTimeFormat";
 import type { Session } from "@/lib/session/schema";
 import { deleteSavedSession } from "@/slices/sessionSlice";
-import { formatDateTime, formatSessionSize, MODE_NAMES } from "@/utils/format";
+import { formatSessionSize, MODE_NAMES } from "@/utils/format";
 
 /** Excludes the row's left edge from the swipe, which leaves it to the iOS back gesture. */
 const SWIPE_HIT_SLOP = { left: -40 };
@@ -29,7 +30,7 @@ export function SavedSessionRow({ session, onPress }: SavedSessionRowProps): Rea
   const dispatch = useAppDispatch();
   const { showDialog } = useDevice();
   const modeName = MODE_NAMES[session.mode];
-  const dateTime = formatDateTime(session.createdAt);
+  const dateTime = useTimeFormat().formatDateTime(session.createdAt);
 
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await showDialog({

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { Button } from "@/components/ui/Button";
 import { Notice } from "@/components/ui/Notice";
 import { MAX_PLAYER_COUNT } from "@/constants/limits";
-import { useAppDispatch } from "@/hooks/redux";
+import { useAppDispatch } from "@/hooks/useAppDispatch";
 import { useDevice } from "@/hooks/useDevice";
 import type { Gender } from "@/lib/pairing/types";
 import { createPlayer } from "@/lib/session/players";

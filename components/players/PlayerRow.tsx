@@ -6,7 +6,7 @@ import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Row } from "@/components/ui/Row";
 import { SPACING } from "@/constants/theme";
-import { useAppDispatch } from "@/hooks/redux";
+import { useAppDispatch } from "@/hooks/useAppDispatch";
 import type { PlayerCounters } from "@/lib/session/counters";
 import { setPlayerStatus } from "@/slices/sessionSlice";
 import { formatRestCount } from "@/utils/format";

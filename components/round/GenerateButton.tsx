@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { Button } from "@/components/ui/Button";
 import { Notice } from "@/components/ui/Notice";
 import { MAX_ROUND_COUNT } from "@/constants/limits";
-import { useAppDispatch } from "@/hooks/redux";
+import { useAppDispatch } from "@/hooks/useAppDispatch";
 import { useDevice } from "@/hooks/useDevice";
 import { getCourtUsage } from "@/lib/session/courtUsage";
 import { findGenerateBlocker } from "@/lib/session/generation";

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
 import { Button } from "@/components/ui/Button";
-import { useAppDispatch } from "@/hooks/redux";
+import { useAppDispatch } from "@/hooks/useAppDispatch";
 import { useDevice } from "@/hooks/useDevice";
 import { hasResult } from "@/lib/session/rounds";
 import type { Round } from "@/lib/session/schema";

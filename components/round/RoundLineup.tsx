@@ -4,7 +4,7 @@ import { PlayerGroups } from "@/components/players/PlayerGroups";
 import { AppText } from "@/components/ui/AppText";
 import { Notice } from "@/components/ui/Notice";
 import { SectionHeading } from "@/components/ui/SectionHeading";
-import { useAppDispatch } from "@/hooks/redux";
+import { useAppDispatch } from "@/hooks/useAppDispatch";
 import { listConsecutiveRests } from "@/lib/session/consecutiveRests";
 import { filterPlayersById } from "@/lib/session/players";
 import type { Round, Session, Side } from "@/lib/session/schema";

@@ -47,6 +47,7 @@ export function TeamBox({ players, court, isWinner, onWinPress }: TeamBoxProps):
       </View>
       {onWinPress ? (
         <Touchable
+          isRepeatable
           aria-label={winLabel}
           aria-selected={isWinner}
           onPress={onWinPress}

@@ -10,9 +10,9 @@ import { SectionHeading } from "@/components/ui/SectionHeading";
 import { Touchable } from "@/components/ui/Touchable";
 import { SPACING } from "@/constants/theme";
 import { useTheme } from "@/hooks/useTheme";
+import { useTimeFormat } from "@/hooks/useTimeFormat";
 import { countUnscoredMatches } from "@/lib/session/rounds";
 import type { Round } from "@/lib/session/schema";
-import { formatTime } from "@/utils/format";
 
 interface RoundHeadingProps {
   round: Round;
@@ -27,7 +27,7 @@ export const RoundHeading = memo(function RoundHeading({
 }: RoundHeadingProps): ReactElement {
   const theme = useTheme();
   const title = `Round ${round.number}`;
-  const time = formatTime(round.createdAt);
+  const time = useTimeFormat().formatTime(round.createdAt);
   const unscoredCount = countUnscoredMatches(round);
   const unscoredLabel = unscoredCount > 0 ? `${unscoredCount} unscored` : null;
 

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { SectionList } from "react-native";
+import { Platform, SectionList } from "react-native";
 
 import { useContentStyle } from "@/hooks/useContentStyle";
 import { findCurrentRound } from "@/lib/session/rounds";
@@ -27,7 +27,8 @@ export function RoundList({ session, onRoundPress }: RoundListProps): ReactEleme
   return (
     <SectionList
       sections={sections}
-      stickySectionHeadersEnabled
+      // On Android a pinned header loses a press when the finger moves (react-native issue 57052).
+      stickySectionHeadersEnabled={Platform.OS === "ios"}
       initialNumToRender={INITIAL_CELL_COUNT}
       contentContainerStyle={contentStyle}
       renderSectionHeader={({ section: { round } }) => (

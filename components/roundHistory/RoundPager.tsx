@@ -21,6 +21,7 @@ export function RoundPager({
   return (
     <View style={styles.pager}>
       <IconButton
+        isRepeatable
         icon="chevron-back"
         accessibilityLabel="Previous round"
         disabled={roundNumber === 1}
@@ -34,6 +35,7 @@ export function RoundPager({
         onPress={onJumpPress}
       />
       <IconButton
+        isRepeatable
         icon="chevron-forward"
         accessibilityLabel="Next round"
         disabled={roundNumber === roundCount}

@@ -6,9 +6,9 @@ import { Icon } from "@/components/ui/Icon";
 import { RADIUS, SPACING } from "@/constants/theme";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
 import { useTheme } from "@/hooks/useTheme";
+import { useTimeFormat } from "@/hooks/useTimeFormat";
 import { findCurrentRound } from "@/lib/session/rounds";
 import type { Round, Session } from "@/lib/session/schema";
-import { formatTime } from "@/utils/format";
 
 const STATUS_STYLES = {
   current: { label: "Current round", icon: "play-circle", tone: "accent" },
@@ -32,6 +32,7 @@ export function RoundStatusBanner({
 }): ReactElement {
   const { label, icon, tone } = STATUS_STYLES[getRoundStatus(session, round)];
   const { fill, text } = useTheme().tones[tone];
+  const { formatTime } = useTimeFormat();
   const title = `Round ${round.number} of ${session.rounds.length}`;
   useAnnouncement(`${title}. ${label}`);
 

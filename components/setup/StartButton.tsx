@@ -3,7 +3,8 @@ import type { ReactElement } from "react";
 
 import { Button } from "@/components/ui/Button";
 import { Notice } from "@/components/ui/Notice";
-import { useAppDispatch, useAppSelector } from "@/hooks/redux";
+import { useAppDispatch } from "@/hooks/useAppDispatch";
+import { useAppSelector } from "@/hooks/useAppSelector";
 import { useEndSessionDialog } from "@/hooks/useEndSessionDialog";
 import { findSetupError, type SessionSetup } from "@/lib/session/setup";
 import type { RootNavigation } from "@/navigation/routes";
@@ -18,10 +19,6 @@ export function StartButton({ setup }: { setup: SessionSetup }): ReactElement {
   const hasCapacity = useAppSelector(selectHasStorageCapacity);
 
   async function handlePress(): Promise<void> {
-    // A repeated tap arrives after Round has replaced this screen.
-    if (!navigation.isFocused()) {
-      return;
-    }
     if (hasActiveSession && !(await confirmEndSession("End the session in progress?"))) {
       return;
     }

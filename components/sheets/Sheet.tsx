@@ -4,8 +4,8 @@ import { ScrollView, StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
 import { IconButton } from "@/components/ui/IconButton";
-import { RADIUS, SPACING } from "@/constants/theme";
-import { COLUMN_STYLE, useContentStyle } from "@/hooks/useContentStyle";
+import { COLUMN_STYLE, RADIUS, SPACING } from "@/constants/theme";
+import { useContentStyle } from "@/hooks/useContentStyle";
 import { useTheme } from "@/hooks/useTheme";
 
 interface SheetProps {
@@ -42,13 +42,6 @@ export function Sheet({
     }
   }
 
-  function closeSheet(): void {
-    // A repeated tap would otherwise also pop the screen below.
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
-  }
-
   return (
     <>
       <View collapsable={false} style={[COLUMN_STYLE, styles.header]}>
@@ -62,7 +55,7 @@ export function Sheet({
               {subtitle}
             </AppText>
           </View>
-          <IconButton icon="close" accessibilityLabel="Close" onPress={closeSheet} />
+          <IconButton icon="close" accessibilityLabel="Close" onPress={navigation.goBack} />
         </View>
         {action}
       </View>

@@ -3,8 +3,9 @@ import type { ReactElement } from "react";
 import { IconButton } from "@/components/ui/IconButton";
 import { Notice } from "@/components/ui/Notice";
 import { PinnedHeader } from "@/components/ui/PinnedHeader";
-import { useAppDispatch, useAppSelector } from "@/hooks/redux";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
+import { useAppDispatch } from "@/hooks/useAppDispatch";
+import { useAppSelector } from "@/hooks/useAppSelector";
 import { selectStorageProblem, type StorageProblem } from "@/slices/selectors";
 import { setCorruptionNoticeVisible } from "@/slices/storageSlice";
 

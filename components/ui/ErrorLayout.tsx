@@ -2,9 +2,8 @@ import type { ReactElement, ReactNode } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 
-import { SPACING } from "@/constants/theme";
+import { COLUMN_STYLE, SPACING } from "@/constants/theme";
 import { useAnnouncement } from "@/hooks/useAnnouncement";
-import { COLUMN_STYLE } from "@/hooks/useContentStyle";
 
 import { EmptyState } from "./EmptyState";
 

@@ -12,20 +12,16 @@ interface IconButtonProps {
   accessibilityLabel: string;
   onPress: () => void;
   disabled?: boolean;
+  /** See `Touchable`. */
+  isRepeatable?: boolean;
 }
 
-export function IconButton({
-  icon,
-  accessibilityLabel,
-  onPress,
-  disabled = false,
-}: IconButtonProps): ReactElement {
+export function IconButton({ icon, accessibilityLabel, ...props }: IconButtonProps): ReactElement {
   const theme = useTheme();
   return (
     <Touchable
+      {...props}
       aria-label={accessibilityLabel}
-      disabled={disabled}
-      onPress={onPress}
       style={[styles.button, { borderColor: theme.outline }]}
     >
       <Icon name={icon} color={theme.text} size={22} />

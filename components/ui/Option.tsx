@@ -13,6 +13,8 @@ export interface OptionProps {
   onPress: () => void;
   /** Replaces `label` for screen readers. */
   accessibilityLabel?: string;
+  /** See `Touchable`. */
+  isRepeatable?: boolean;
   /** Shown after `label`. */
   children?: ReactNode;
 }
@@ -23,6 +25,7 @@ export function Option({
   isSelected,
   onPress,
   accessibilityLabel = label,
+  isRepeatable,
   children,
 }: OptionProps): ReactElement {
   const theme = useTheme();
@@ -34,6 +37,7 @@ export function Option({
       role="radio"
       aria-label={accessibilityLabel}
       aria-checked={isSelected}
+      isRepeatable={isRepeatable}
       onPress={onPress}
       style={[styles.option, colors]}
     >

@@ -1,8 +1,7 @@
 import type { PropsWithChildren, ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { SPACING } from "@/constants/theme";
-import { COLUMN_STYLE } from "@/hooks/useContentStyle";
+import { COLUMN_STYLE, SPACING } from "@/constants/theme";
 
 /** Content that stays above a scrolling area. */
 export function PinnedHeader({ children }: PropsWithChildren): ReactElement {

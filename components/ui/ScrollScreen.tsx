@@ -1,8 +1,8 @@
 import { useEffect, useRef, type ReactElement, type ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
-import { SPACING } from "@/constants/theme";
-import { COLUMN_STYLE, useContentStyle } from "@/hooks/useContentStyle";
+import { COLUMN_STYLE, SPACING } from "@/constants/theme";
+import { useContentStyle } from "@/hooks/useContentStyle";
 import { useTheme } from "@/hooks/useTheme";
 
 interface ScrollScreenProps {

@@ -20,6 +20,7 @@ export function SegmentedControl<Value extends string>({
   const options = values.map((value) => ({
     label: getLabel(value),
     isSelected: value === selectedValue,
+    isRepeatable: true,
     onPress: () => onChange(value),
   }));
   return (

@@ -30,6 +30,7 @@ export function Stepper({ label, value, min, max, onChange }: StepperProps): Rea
       <AppText variant="label">{label}</AppText>
       <Row>
         <IconButton
+          isRepeatable
           icon="remove"
           accessibilityLabel={`Fewer ${label.toLowerCase()}`}
           disabled={value <= min}
@@ -39,6 +40,7 @@ export function Stepper({ label, value, min, max, onChange }: StepperProps): Rea
           {value}
         </AppText>
         <IconButton
+          isRepeatable
           icon="add"
           accessibilityLabel={`More ${label.toLowerCase()}`}
           disabled={value >= max}

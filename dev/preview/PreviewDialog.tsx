@@ -1,14 +1,15 @@
 import { AppText } from "@/components/ui/AppText";
-import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import type { DialogRequest } from "@/services/dialog";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { Pressable, StyleSheet, View } from "react-native";
 
 interface PreviewDialogProps<Value> {
   request: DialogRequest<Value>;
   onClose: (value: Value | null) => void;
 }
+
+const CANCEL_ACTION = { label: "Cancel", value: null, isDestructive: false };
 
 /** Stands in for `Alert.alert`, which does nothing in a browser. */
 export function PreviewDialog<Value>({
@@ -20,15 +21,13 @@ export function PreviewDialog<Value>({
       <Card role="alertdialog" style={styles.dialog}>
         <AppText variant="heading">{request.title}</AppText>
         <AppText tone="neutral">{request.message}</AppText>
-        {request.actions.map(({ label, value, isDestructive }) => (
-          <Button
-            key={label}
-            variant={isDestructive ? "destructive" : "text"}
-            label={label}
-            onPress={() => onClose(value)}
-          />
+        {[...request.actions, CANCEL_ACTION].map(({ label, value, isDestructive }) => (
+          <Pressable key={label} role="button" style={styles.action} onPress={() => onClose(value)}>
+            <AppText variant="label" tone={isDestructive ? "error" : "accent"}>
+              {label}
+            </AppText>
+          </Pressable>
         ))}
-        <Button variant="secondary" label="Cancel" onPress={() => onClose(null)} />
       </Card>
     </View>
   );
@@ -37,4 +36,5 @@ export function PreviewDialog<Value>({
 const styles = StyleSheet.create({
   backdrop: { alignItems: "center", justifyContent: "center", backgroundColor: "#00000080" },
   dialog: { width: 300 },
+  action: { alignItems: "center", padding: 8 },
 });

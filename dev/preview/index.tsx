@@ -33,6 +33,7 @@ function createLocalStorageStore(key: string): Store {
 
 const previewDependencies = {
   ...createSeededDependencies(),
+  getCurrentTime: () => new Date(),
   store: createLocalStorageStore(PREVIEW_STATE_KEY),
   // Screens call this from an effect, so an exception here reaches the error boundary.
   announceMessage: (message: string): void => {
@@ -40,6 +41,9 @@ const previewDependencies = {
       throwIfFaultInjected("crash");
     }
   },
+  is24HourClock: () => false,
+  acquireWakeLock: () => noop,
+  subscribeToAppState: () => noop,
   hideSplashScreen: noop,
 };
 
