@@ -7,9 +7,9 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { Provider } from "react-redux";
 
-import { StorageAnnouncer } from "@/components/storage/StorageNotice";
+import { StorageMonitor } from "@/components/storage/StorageMonitor";
 import { ICON_FONT } from "@/components/ui/Icon";
-import { useStoreLoader } from "@/hooks/useStoreLoader";
+import { useReduxStoreLoader } from "@/hooks/useReduxStoreLoader";
 import { useTheme } from "@/hooks/useTheme";
 import { RootNavigator } from "@/navigation/RootNavigator";
 import { CrashScreen } from "@/screens/CrashScreen";
@@ -25,7 +25,8 @@ export interface AppProps extends PersistenceDependencies, DeviceDependencies {
 function AppContent({ hideSplashScreen, ...dependencies }: AppProps): ReactElement {
   const theme = useTheme();
   const [isFontLoaded, fontError] = useFonts(ICON_FONT);
-  const { result, retryLoad, eraseState, continueWithoutSaving } = useStoreLoader(dependencies);
+  const { result, retryLoad, eraseState, continueWithoutSaving } =
+    useReduxStoreLoader(dependencies);
   const [hasCrashed, setHasCrashed] = useState(false);
   const isLoaded = result !== null && (isFontLoaded || fontError !== null);
 
@@ -58,7 +59,7 @@ function AppContent({ hideSplashScreen, ...dependencies }: AppProps): ReactEleme
   // The Redux store is outside the error boundary, so a recovery keeps unsaved changes too.
   return (
     <Provider store={result.reduxStore}>
-      <StorageAnnouncer />
+      <StorageMonitor />
       <ErrorBoundary FallbackComponent={CrashScreen} onError={() => setHasCrashed(true)}>
         <RootNavigator shouldResumeSession={!hasCrashed} />
       </ErrorBoundary>

@@ -7,7 +7,7 @@ import type { ReactElement } from "react";
 import { AccessibilityInfo, AppState } from "react-native";
 
 import { App, type AppProps } from "@/App";
-import { BACKUP_KEY, createAsyncStorageStore, STATE_KEY } from "@/services/asyncStorageStore";
+import { createBackupStore, createStateStore } from "@/services/asyncStorageStore";
 import { showNativeDialog } from "@/services/dialog";
 
 const WAKE_LOCK_TAG = "board";
@@ -28,8 +28,9 @@ function subscribeToAppState(listener: () => void): () => void {
 }
 
 const phoneDependencies: AppProps = {
-  store: createAsyncStorageStore(STATE_KEY),
-  backupStore: createAsyncStorageStore(BACKUP_KEY),
+  store: createStateStore(),
+  createBackupStore,
+  logError,
   createUuid: randomUUID,
   getCurrentTime: () => new Date(),
   showDialog: showNativeDialog,

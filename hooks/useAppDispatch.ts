@@ -1,5 +1,5 @@
 import { useDispatch } from "react-redux";
 
-import type { AppDispatch } from "@/store";
+import type { AppDispatch } from "@/slices/reduxStore";
 
 export const useAppDispatch = useDispatch.withTypes<AppDispatch>();

@@ -31,3 +31,6 @@ export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScre
 >;
 export type RootNavigation = NativeStackNavigationProp<RootStackParamList>;
 export type RoundHistoryRoute = RouteProp<RootStackParamList, RoundHistoryRouteName>;
+
+/** The stack of a resumed session: Round, with Home below it. */
+export const ACTIVE_SESSION_ROUTES = [{ name: "Home" as const }, { name: "Round" as const }];

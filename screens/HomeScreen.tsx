@@ -1,17 +1,24 @@
 import type { ReactElement } from "react";
 
 import { EmptyHistory } from "@/components/history/EmptyHistory";
+import { SavedSessionActions } from "@/components/history/SavedSessionActions";
+import { DiscardUndoNotice } from "@/components/home/DiscardUndoNotice";
 import { ResumeBanner } from "@/components/home/ResumeBanner";
 import { BannerCard } from "@/components/ui/BannerCard";
 import { Button } from "@/components/ui/Button";
 import { ScrollScreen } from "@/components/ui/ScrollScreen";
 import { useAppSelector } from "@/hooks/useAppSelector";
 import type { ScreenProps } from "@/navigation/routes";
-import { selectActiveSession, selectSessions } from "@/slices/selectors";
+import {
+  selectActiveSession,
+  selectIsSavingDisabled,
+  selectLastSavedSession,
+} from "@/slices/selectors";
 
 export function HomeScreen({ navigation }: ScreenProps<"Home">): ReactElement {
   const activeSession = useAppSelector(selectActiveSession);
-  const hasSessions = useAppSelector(selectSessions).length > 0;
+  const lastSavedSession = useAppSelector(selectLastSavedSession);
+  const isSavingDisabled = useAppSelector(selectIsSavingDisabled);
   const newSessionButton = (
     <Button
       variant={activeSession ? "secondary" : "primary"}
@@ -37,7 +44,8 @@ export function HomeScreen({ navigation }: ScreenProps<"Home">): ReactElement {
           {newSessionButton}
         </BannerCard>
       )}
-      {hasSessions ? (
+      <DiscardUndoNotice />
+      {(activeSession || lastSavedSession) && !isSavingDisabled ? (
         <Button
           variant="secondary"
           icon="time-outline"
@@ -47,6 +55,7 @@ export function HomeScreen({ navigation }: ScreenProps<"Home">): ReactElement {
       ) : (
         <EmptyHistory />
       )}
+      {lastSavedSession && <SavedSessionActions session={lastSavedSession} />}
     </ScrollScreen>
   );
 }

@@ -3,10 +3,14 @@ import type { ReactElement } from "react";
 import { Button } from "@/components/ui/Button";
 import { ErrorLayout } from "@/components/ui/ErrorLayout";
 import { useDevice } from "@/hooks/useDevice";
-import type { LoadFailure } from "@/services/persistence";
+import type { LoadFailure } from "@/services/launch";
 
 const MESSAGES: Record<LoadFailure, string> = {
   readFailed: "This phone's storage could not be read. Your saved sessions have not been changed.",
+  restartRequired:
+    "Restart Dinkwheel: close it completely, then open it again. Your saved sessions have not been changed.",
+  internalError:
+    "Dinkwheel ran into a fault of its own. Your saved sessions have not been changed. Check for an update.",
   backupFailed:
     "The saved data is damaged and could not be backed up, so it has not been changed. Free up space on this phone and retry.",
   newerVersion: "They were saved by a newer version of Dinkwheel. Update the app to open them.",
@@ -41,7 +45,7 @@ export function LoadFailureScreen({
 
   return (
     <ErrorLayout title="Your sessions could not be opened" message={MESSAGES[failure]}>
-      <Button icon="refresh" label="Retry" onPress={onRetry} />
+      {failure !== "restartRequired" && <Button icon="refresh" label="Retry" onPress={onRetry} />}
       <Button variant="secondary" label="Continue without saving" onPress={onContinue} />
       <Button variant="destructive" label="Erase and start fresh" onPress={confirmErase} />
     </ErrorLayout>

@@ -1,9 +1,11 @@
 import capitalize from "lodash/capitalize";
 import { useState, type ReactElement } from "react";
 
+import { SavedSessionActions } from "@/components/history/SavedSessionActions";
 import { RoundHistory } from "@/components/roundHistory/RoundHistory";
 import { StatsOverview } from "@/components/stats/StatsOverview";
 import { AppText } from "@/components/ui/AppText";
+import { PinnedFooter } from "@/components/ui/PinnedFooter";
 import { PinnedHeader } from "@/components/ui/PinnedHeader";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { useSession } from "@/hooks/useSession";
@@ -45,6 +47,9 @@ export function SavedSessionScreen({ route }: ScreenProps<"SavedSession">): Reac
       ) : (
         <StatsOverview session={session} />
       )}
+      <PinnedFooter>
+        <SavedSessionActions session={session} />
+      </PinnedFooter>
     </>
   );
 }

@@ -1,104 +1,138 @@
 import * as fc from "fast-check";
+import set from "lodash/set";
 
 import { resolveSetup } from "@/lib/session/setup";
-import { selectActiveSession } from "@/slices/selectors";
-import {
-  addPlayer,
-  deleteSavedSession,
-  EMPTY_SESSION_STATE,
-  removeRound,
-  setPlayerStatus,
-  setWinner,
-} from "@/slices/sessionSlice";
-import {
-  endSession,
-  generateNextRound,
-  regenerateRound,
-  startSession,
-} from "@/slices/sessionThunks";
-import type { ReduxStore } from "@/store";
+import type { ReduxStore } from "@/slices/reduxStore";
+import { deleteSavedSession, reopenLastSession } from "@/slices/sessionSlice";
+import { listSessions } from "@/slices/sessionState";
+import { endSession, startSession } from "@/slices/sessionThunks";
 import { createSetupArbitrary, PROPERTY_OPTIONS } from "@/test/arbitraries";
-import { createSeededDependencies, flushPromises, loadReadyStore } from "@/test/seededStore";
+import { flushPromises, listBackups, loadStoredValue } from "@/test/seededReduxStore";
+import { dispatchSessionAction, sessionActionArbitrary } from "@/test/sessionActions";
+import { createTypicalHistory, serializeSessions } from "@/test/storedValues";
 
-const ACTION_NAMES = [
-  "generate",
-  "win",
-  "regenerate",
-  "remove",
-  "arrive",
-  "leave",
-  "rejoin",
-  "end",
-  "delete",
-] as const;
+import { serializeState } from "./storedState";
+
+/** A write timeout and a retry delay. */
+const RECOVERY_TIME_MS = 8000;
 
 const stepArbitrary = fc.record({
-  actionName: fc.oneof(fc.constantFrom("generate", "win"), fc.constantFrom(...ACTION_NAMES)),
-  /** Selects the player, round, side or session to which the action applies. */
-  targetIndex: fc.nat(1000),
+  sessionAction: sessionActionArbitrary,
+  lifecycleAction: fc.option(fc.constantFrom("save", "discard", "reopen", "delete"), { freq: 2 }),
   setup: createSetupArbitrary(),
-  isWriteFailing: fc.constantFrom(false, false, true),
-  isFollowedByRestart: fc.constantFrom(false, false, true),
+  /** `delayed` settles after all steps, and `hung` never does. */
+  writeBehaviour: fc.constantFrom("ok", "ok", "failing", "delayed", "hung"),
+  elapsedMs: fc.constantFrom(0, 1000, 6000),
 });
+const stepsArbitrary = fc.array(stepArbitrary, { minLength: 10, maxLength: 30 });
 
 type Step = typeof stepArbitrary extends fc.Arbitrary<infer Value> ? Value : never;
 
-function dispatchStep(
-  { dispatch, getState }: ReduxStore,
-  { actionName, targetIndex, setup }: Step,
-) {
-  const session = selectActiveSession(getState());
-  if (!session) {
-    return dispatch(startSession(resolveSetup(setup)));
+function dispatchStep(reduxStore: ReduxStore, { sessionAction, lifecycleAction, setup }: Step) {
+  const { dispatch, getState } = reduxStore;
+  const { activeSession, savedSessions } = getState().session;
+  if (!activeSession) {
+    dispatch(
+      lifecycleAction === "reopen" ? reopenLastSession() : startSession(resolveSetup(setup)),
+    );
+  } else if (lifecycleAction === "delete" && savedSessions.length > 0) {
+    dispatch(deleteSavedSession(savedSessions[0].id));
+  } else if (["save", "discard"].includes(lifecycleAction) && activeSession.rounds.length > 1) {
+    dispatch(endSession(lifecycleAction));
+  } else {
+    dispatchSessionAction(reduxStore, sessionAction);
   }
-  const selectTarget = <Item>(items: Item[]) => items[targetIndex % items.length];
-  const roundNumber = selectTarget(session.rounds)?.number ?? 1;
-  const actionByName = {
-    generate: generateNextRound(session.rounds.length + 1),
-    win: setWinner({
-      sessionId: session.id,
-      roundNumber,
-      court: 1,
-      winner: selectTarget(["A", "B", null]),
-    }),
-    regenerate: regenerateRound(),
-    remove: removeRound(session.rounds.length),
-    arrive: addPlayer({ gender: selectTarget(session.players).gender }),
-    leave: setPlayerStatus({ id: selectTarget(session.players).id, status: "left" }),
-    rejoin: setPlayerStatus({ id: selectTarget(session.players).id, status: "active" }),
-    end: endSession(selectTarget(["save", "discard"])),
-    delete: deleteSavedSession(selectTarget(getState().session.sessions).id),
+}
+
+async function runSteps(steps: Step[]) {
+  jest.clearAllTimers();
+  const context = await loadStoredValue(serializeSessions([]));
+  const { store, reduxStore } = context;
+  const delayedWrites: (() => void)[] = [];
+  for (const step of steps) {
+    store.writeError = step.writeBehaviour === "failing" ? new Error("disk full") : null;
+    if (step.writeBehaviour === "hung") {
+      store.pauseNextOperation();
+    } else if (step.writeBehaviour === "delayed") {
+      delayedWrites.push(store.pauseNextOperation());
+    }
+    dispatchStep(reduxStore, step);
+    await jest.advanceTimersByTimeAsync(step.elapsedMs);
+  }
+  return {
+    ...context,
+    delayedWrites,
+    expectedValue: serializeState(reduxStore.getState().session),
   };
-  return dispatch(actionByName[actionName]);
 }
 
-function getPersistedFields(reduxStore: ReduxStore) {
-  const { activeSessionId, sessions } = reduxStore.getState().session;
-  return { activeSessionId, sessions };
-}
-
-test("restarts with the state of the last successful save, which always validates", async () => {
+test("restarts with the latest state once writes work again", async () => {
   await fc.assert(
-    fc.asyncProperty(fc.array(stepArbitrary, { minLength: 10, maxLength: 30 }), async (steps) => {
-      const dependencies = createSeededDependencies();
-      let reduxStore = await loadReadyStore(dependencies);
-      let expectedState = EMPTY_SESSION_STATE;
+    fc.asyncProperty(stepsArbitrary, async (steps) => {
+      const { store, delayedWrites, expectedValue } = await runSteps(steps);
+      store.writeError = null;
+      await jest.advanceTimersByTimeAsync(2 * RECOVERY_TIME_MS);
+      delayedWrites.forEach((resumeWrite) => resumeWrite());
+      await jest.advanceTimersByTimeAsync(RECOVERY_TIME_MS);
 
-      for (const step of steps) {
-        await flushPromises();
-        const previousSessions = reduxStore.getState().session.sessions;
-        dependencies.store.writeError = step.isWriteFailing ? new Error("disk full") : null;
-        dispatchStep(reduxStore, step);
-        await flushPromises();
-        if (!step.isWriteFailing && reduxStore.getState().session.sessions !== previousSessions) {
-          expectedState = getPersistedFields(reduxStore);
-        }
-        if (step.isFollowedByRestart) {
-          reduxStore = await loadReadyStore(dependencies);
-          expect(dependencies.backupStore.value).toBeNull();
-          expect(getPersistedFields(reduxStore)).toEqual(expectedState);
-        }
+      const { reduxStore } = await loadStoredValue(store.value!);
+
+      expect(JSON.parse(serializeState(reduxStore.getState().session))).toEqual(
+        JSON.parse(expectedValue),
+      );
+    }),
+    PROPERTY_OPTIONS,
+  );
+});
+
+test("has saved the latest state or reported a failure 5 seconds after a change", async () => {
+  await fc.assert(
+    fc.asyncProperty(stepsArbitrary, async (steps) => {
+      const { store, reduxStore, expectedValue } = await runSteps(steps);
+
+      await jest.advanceTimersByTimeAsync(5000);
+      await flushPromises();
+
+      expect({
+        isSaved: store.value === expectedValue,
+        writeStatus: reduxStore.getState().storage.writeStatus,
+      }).not.toEqual({ isSaved: false, writeStatus: "ok" });
+    }),
+    PROPERTY_OPTIONS,
+  );
+});
+
+test("keeps exactly the undamaged sessions", async () => {
+  const sessions = createTypicalHistory(6);
+  const damageArbitrary = fc.record({
+    sessionIndex: fc.nat(sessions.length - 1),
+    path: fc.constantFrom(
+      "",
+      ".mode",
+      ".status",
+      ".courtNumbers",
+      ".players[3].id",
+      ".rounds[4].number",
+      ".rounds[0].matches[1].sideB[0]",
+      ".rounds[9].fixedPairs",
+    ),
+    value: fc.constantFrom(null, "text", -1, true, {}),
+  });
+
+  await fc.assert(
+    fc.asyncProperty(fc.array(damageArbitrary, { minLength: 1, maxLength: 4 }), async (damages) => {
+      const value = JSON.parse(serializeSessions(sessions));
+      for (const damage of damages) {
+        set(value, `sessions[${damage.sessionIndex}]${damage.path}`, structuredClone(damage.value));
       }
+      const expectedSessions = sessions.filter((_session, index) =>
+        damages.every((damage) => damage.sessionIndex !== index),
+      );
+
+      const context = await loadStoredValue(JSON.stringify(value));
+
+      expect(listSessions(context.reduxStore.getState().session)).toEqual(expectedSessions);
+      expect(listBackups(context)).toEqual([JSON.stringify(value)]);
     }),
     PROPERTY_OPTIONS,
   );

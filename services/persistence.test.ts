@@ -1,215 +1,132 @@
-import { resolveSetup } from "@/lib/session/setup";
-import { addPlayer, addSession, EMPTY_SESSION_STATE } from "@/slices/sessionSlice";
-import { startSession } from "@/slices/sessionThunks";
+import { addPlayer, addSession } from "@/slices/sessionSlice";
+import { requestWriteRetry } from "@/slices/storageSlice";
 import { buildFullSizeSession, buildSession } from "@/test/buildSession";
-import fixture from "@/test/fixtures/schemaVersion1.json";
-import {
-  createSeededDependencies,
-  flushPromises,
-  getActiveSession,
-  loadReadyStore,
-} from "@/test/seededStore";
+import { flushPromises, getActiveSession, loadStoredValue } from "@/test/seededReduxStore";
 import { createTypicalHistory, serializeSessions } from "@/test/storedValues";
 
-import { createUnpersistedStore, eraseStoredState, loadReduxStore } from "./persistence";
-import { serializeState } from "./schema";
+import { serializeState } from "./storedState";
 
 const STORED_VALUE = serializeSessions([buildSession()]);
 const ADD_PLAYER = addPlayer({ gender: null });
 
-function createDependencies(storedValue: string) {
-  const dependencies = createSeededDependencies();
-  dependencies.store.value = storedValue;
-  return dependencies;
-}
+test("calls save during the dispatch of a change, and not at launch", async () => {
+  const { reduxStore, store } = await loadStoredValue(STORED_VALUE);
 
-async function loadStoredValue(storedValue: string) {
-  const dependencies = createDependencies(storedValue);
-  const reduxStore = await loadReadyStore(dependencies);
-  await flushPromises();
-  dependencies.store.saveCallCount = 0;
-  return { ...dependencies, reduxStore };
-}
+  reduxStore.dispatch(ADD_PLAYER);
 
-afterEach(() => jest.useRealTimers());
+  expect(store.saveCallCount).toBe(1);
+});
 
-describe("the schemaVersion 1 fixture", () => {
-  test("opens whole", async () => {
-    const { reduxStore } = await loadStoredValue(JSON.stringify(fixture));
+describe("a write that has not settled", () => {
+  async function startPausedWrite() {
+    const context = await loadStoredValue(STORED_VALUE);
+    const resumeWrite = context.store.pauseNextOperation();
+    [ADD_PLAYER, ADD_PLAYER, ADD_PLAYER].forEach((action) => context.reduxStore.dispatch(action));
+    const expectedValue = serializeState(context.reduxStore.getState().session);
+    return { ...context, resumeWrite, expectedValue };
+  }
 
-    const { activeSessionId, sessions } = reduxStore.getState().session;
+  test("is the only write in flight for 5 seconds", async () => {
+    const { store } = await startPausedWrite();
 
-    expect({ schemaVersion: 1, activeSessionId, sessions }).toEqual(fixture);
+    await jest.advanceTimersByTimeAsync(4999);
+
+    expect(store.saveCallCount).toBe(1);
   });
 
-  test("is written back unchanged", async () => {
-    const { store } = await loadStoredValue(JSON.stringify(fixture, null, 2));
+  test("is followed by one write of the latest state", async () => {
+    const { store, resumeWrite, expectedValue } = await startPausedWrite();
 
-    expect(store.value).toBe(JSON.stringify(fixture));
+    resumeWrite();
+    await flushPromises();
+
+    expect(store).toMatchObject({ saveCallCount: 2, value: expectedValue });
+  });
+
+  test("is reported as failed after 5 seconds", async () => {
+    const { reduxStore } = await startPausedWrite();
+
+    await jest.advanceTimersByTimeAsync(5000);
+
+    expect(reduxStore.getState().storage.writeStatus).toBe("failed");
+  });
+
+  test("does not block the retry", async () => {
+    const { store, expectedValue } = await startPausedWrite();
+
+    await jest.advanceTimersByTimeAsync(8000);
+
+    expect(store.value).toBe(expectedValue);
+  });
+
+  test("is overwritten again when it settles after the retry", async () => {
+    const { store, resumeWrite, expectedValue } = await startPausedWrite();
+    await jest.advanceTimersByTimeAsync(8000);
+
+    resumeWrite();
+    await flushPromises();
+
+    expect(store.value).toBe(expectedValue);
   });
 });
 
-describe("writing", () => {
-  test("calls save during the dispatch of a change", async () => {
-    const { reduxStore, store } = await loadStoredValue(STORED_VALUE);
+describe("a failed write", () => {
+  const writeError = new Error("disk full");
 
-    reduxStore.dispatch(ADD_PLAYER);
-
-    expect(store.saveCallCount).toBe(1);
-  });
-
-  test("keeps one write in flight", async () => {
-    const { reduxStore, store } = await loadStoredValue(STORED_VALUE);
-    store.pauseOperations();
-
-    reduxStore.dispatch(ADD_PLAYER);
-    reduxStore.dispatch(ADD_PLAYER);
+  async function failWrite() {
+    const context = await loadStoredValue(STORED_VALUE);
+    context.store.writeError = writeError;
+    context.reduxStore.dispatch(ADD_PLAYER);
     await flushPromises();
+    context.store.writeError = null;
+    return context;
+  }
 
-    expect(store.saveCallCount).toBe(1);
-  });
+  test("keeps the change in memory", async () => {
+    const { reduxStore } = await failWrite();
 
-  test("writes only the latest state after a slow write", async () => {
-    const { reduxStore, store } = await loadStoredValue(STORED_VALUE);
-    const resumeOperations = store.pauseOperations();
-    [ADD_PLAYER, ADD_PLAYER, ADD_PLAYER].forEach((action) => reduxStore.dispatch(action));
-
-    resumeOperations();
-    await flushPromises();
-
-    expect(store.saveCallCount).toBe(2);
-    expect(store.value).toBe(serializeState(reduxStore.getState().session));
-  });
-
-  test("keeps running from memory after a failed write", async () => {
-    const { reduxStore, store } = await loadStoredValue(STORED_VALUE);
-    store.writeError = new Error("disk full");
-
-    reduxStore.dispatch(ADD_PLAYER);
-    await flushPromises();
-
-    expect(reduxStore.getState().storage.writeStatus).toBe("failed");
     expect(getActiveSession(reduxStore).players).toHaveLength(5);
   });
 
-  test("includes a failed change in the next write", async () => {
-    const { reduxStore, store } = await loadStoredValue(STORED_VALUE);
-    store.writeError = new Error("disk full");
-    reduxStore.dispatch(ADD_PLAYER);
-    await flushPromises();
-    store.writeError = null;
+  test("is logged with its cause", async () => {
+    const { loggedErrors } = await failWrite();
 
-    reduxStore.dispatch(ADD_PLAYER);
+    expect(loggedErrors).toEqual([{ message: "Store.save failed", cause: writeError }]);
+  });
+
+  test.each([ADD_PLAYER, requestWriteRetry()])("is retried on $type", async (action) => {
+    const { reduxStore, store } = await failWrite();
+
+    reduxStore.dispatch(action);
     await flushPromises();
 
     expect(store.value).toBe(serializeState(reduxStore.getState().session));
   });
 
-  test("keeps the stored value when the state exceeds the size limit", async () => {
-    const storedValue = serializeSessions(createTypicalHistory(335));
-    const { reduxStore, store } = await loadStoredValue(storedValue);
-    expect(reduxStore.getState().storage.writeStatus).toBe("ok");
+  test("is retried after 3 seconds", async () => {
+    const { reduxStore, store } = await failWrite();
 
-    reduxStore.dispatch(addSession(buildFullSizeSession(200)));
-    await flushPromises();
+    await jest.advanceTimersByTimeAsync(3000);
 
-    expect(reduxStore.getState().storage.writeStatus).toBe("failed");
-    expect(store.value).toBe(storedValue);
+    expect(store.value).toBe(serializeState(reduxStore.getState().session));
   });
 
-  test("writes nothing from an unpersisted store", async () => {
-    const dependencies = createDependencies(STORED_VALUE);
+  test("is not retried after a retry succeeds", async () => {
+    const { store } = await failWrite();
 
-    createUnpersistedStore(dependencies).dispatch(
-      startSession(resolveSetup({ mode: "singles", courtCount: 1 })),
-    );
-    await flushPromises();
-
-    expect(dependencies.store.saveCallCount).toBe(0);
-  });
-});
-
-describe("reading", () => {
-  test("writes nothing after a rejected read", async () => {
-    const dependencies = createDependencies(STORED_VALUE);
-    dependencies.store.readError = new Error("database locked");
-
-    expect(await loadReduxStore(dependencies)).toEqual({ status: "failed", failure: "readFailed" });
-    expect(dependencies.store.saveCallCount).toBe(0);
-  });
-
-  test("waits for a read that takes a minute", async () => {
-    jest.useFakeTimers();
-    const dependencies = createDependencies(STORED_VALUE);
-    const resumeOperations = dependencies.store.pauseOperations();
-
-    const pendingStore = loadReadyStore(dependencies);
     await jest.advanceTimersByTimeAsync(60_000);
-    expect(dependencies.store.saveCallCount).toBe(0);
-    resumeOperations();
 
-    expect(serializeState((await pendingStore).getState().session)).toBe(STORED_VALUE);
-  });
-
-  test("writes nothing over a newer schemaVersion", async () => {
-    const dependencies = createDependencies('{"schemaVersion":2,"events":[]}');
-
-    expect(await loadReduxStore(dependencies)).toEqual({
-      status: "failed",
-      failure: "newerVersion",
-    });
-    expect(dependencies.store.saveCallCount).toBe(0);
-  });
-
-  test("reports an erase that fails", async () => {
-    const dependencies = createDependencies(STORED_VALUE);
-    dependencies.store.writeError = new Error("read-only file system");
-
-    expect(await eraseStoredState(dependencies)).toEqual({
-      status: "failed",
-      failure: "eraseFailed",
-    });
+    expect(store.saveCallCount).toBe(2);
   });
 });
 
-describe("a corrupt value", () => {
-  const validValue = serializeSessions([
-    buildSession({ rounds: [{ matches: ["P1 P2 vs P3 P4"] }] }),
-  ]);
+test("keeps the stored value when the state exceeds the size limit", async () => {
+  const storedValue = serializeSessions(createTypicalHistory(370));
+  const { reduxStore, store, loggedErrors } = await loadStoredValue(storedValue);
 
-  test.each([
-    ["malformed JSON", validValue.slice(0, -9)],
-    ["an empty string", ""],
-    ["a wrong shape", '{"schemaVersion":1,"sessions":{}}'],
-    ["an unknown player in a match", validValue.replace('["p3","p4"]', '["p3","p9"]')],
-    ["a player twice in a round", validValue.replace('["p3","p4"]', '["p3","p1"]')],
-    ["a gap in the round numbers", validValue.replace('"number":1', '"number":2')],
-    ["an activeSessionId of no session", validValue.replace('"activeSessionId":"', "$&0")],
-  ])("is backed up and replaced by the empty state: %s", async (_name, corruptValue) => {
-    const { store, backupStore } = await loadStoredValue(corruptValue);
+  reduxStore.dispatch(addSession(buildFullSizeSession(200)));
+  await flushPromises();
 
-    expect(backupStore.value).toBe(corruptValue);
-    expect(store.value).toBe(serializeState(EMPTY_SESSION_STATE));
-  });
-
-  test("is not overwritten while the backup is pending", async () => {
-    const dependencies = createDependencies("{");
-    dependencies.backupStore.pauseOperations();
-
-    void loadReduxStore(dependencies);
-    await flushPromises();
-
-    expect(dependencies.store.saveCallCount).toBe(0);
-  });
-
-  test("is not overwritten when the backup fails", async () => {
-    const dependencies = createDependencies("{");
-    dependencies.backupStore.writeError = new Error("disk full");
-
-    expect(await loadReduxStore(dependencies)).toEqual({
-      status: "failed",
-      failure: "backupFailed",
-    });
-    expect(dependencies.store.saveCallCount).toBe(0);
-  });
+  expect(String(loggedErrors[0].cause)).toContain("must be at most 2000000 bytes");
+  expect(store.value).toBe(storedValue);
 });

@@ -3,56 +3,39 @@ import { freeze, type Reducer } from "@reduxjs/toolkit";
 import { shallowEqual } from "react-redux";
 import { persistReducer, persistStore, type Storage } from "redux-persist";
 
-import { EMPTY_SESSION_STATE, sessionSlice, type SessionState } from "@/slices/sessionSlice";
-import {
-  setCorruptionNoticeVisible,
-  setWriteStatus,
-  type WriteStatus,
-} from "@/slices/storageSlice";
-import { createReduxStore, type ReduxStore, type ThunkDependencies } from "@/store";
+import { MAX_STORED_BYTES } from "@/constants/limits";
+import { getByteLength } from "@/lib/session/capacity";
+import { createReduxStore, type ReduxStore, type ThunkDependencies } from "@/slices/reduxStore";
+import { sessionSlice } from "@/slices/sessionSlice";
+import type { SessionState } from "@/slices/sessionState";
+import { setDamage, setWriteStatus, type Damage } from "@/slices/storageSlice";
 
-import { parseState, serializeState } from "./schema";
 import type { Store } from "./Store";
+import { serializeState } from "./storedState";
+import { WriteQueue } from "./WriteQueue";
 
 export interface PersistenceDependencies extends ThunkDependencies {
   store: Store;
-  /** Receives a corrupt value before it is overwritten. */
-  backupStore: Store;
+  /** Returns a separate `Store` for each `backupId`. */
+  createBackupStore: (backupId: string) => Store;
+  logError: (message: string, cause: unknown) => void;
 }
 
-/** After each of these the stored value is unchanged. */
-export type LoadFailure = "readFailed" | "backupFailed" | "newerVersion" | "eraseFailed";
+export interface Persistence {
+  reduxStore: ReduxStore;
+  /** Cancels the retries, which could otherwise overwrite the writes of a later Redux store. */
+  stopWriting: () => void;
+}
 
-export type LoadResult =
-  { status: "ready"; reduxStore: ReduxStore } | { status: "failed"; failure: LoadFailure };
-
-/** Keeps one write in flight. Of the states queued meanwhile, only the latest is written. */
-function createWriteQueue(
-  store: Store,
-  onWriteSettled: (status: WriteStatus) => void,
-): (state: SessionState) => Promise<void> {
-  let pendingState: SessionState | null = null;
-  let isWriting = false;
-
-  return async (state) => {
-    // redux-persist mutates and reuses the object that it passes.
-    pendingState = { ...state };
-    if (isWriting) {
-      return;
-    }
-    isWriting = true;
-    while (pendingState !== null) {
-      const nextState: SessionState = pendingState;
-      pendingState = null;
-      try {
-        await store.save(serializeState(nextState));
-        onWriteSettled("ok");
-      } catch {
-        onWriteSettled("failed");
-      }
-    }
-    isWriting = false;
-  };
+async function saveState(store: Store, state: SessionState): Promise<void> {
+  const serializedState = serializeState(state);
+  const byteLength = getByteLength(serializedState);
+  if (byteLength > MAX_STORED_BYTES) {
+    throw new RangeError(
+      `serializedState must be at most ${MAX_STORED_BYTES} bytes, received ${byteLength}`,
+    );
+  }
+  await store.save(serializedState);
 }
 
 function createPersistedReducer(storage: Storage): Reducer<SessionState> {
@@ -69,89 +52,62 @@ function createPersistedReducer(storage: Storage): Reducer<SessionState> {
   return persistReducer(config, sessionSlice.reducer) as unknown as Reducer<SessionState>;
 }
 
-/** Resolves after rehydration. From then on each change is written without a timer delay. */
-function startPersistor(reduxStore: ReduxStore): Promise<void> {
-  return new Promise((resolve) => {
-    const persistor = persistStore(reduxStore, null, resolve);
-    let flushedState = reduxStore.getState().session;
-    reduxStore.subscribe(() => {
-      const { session } = reduxStore.getState();
-      // `flush` dispatches an action that copies the state, so comparing references would recurse.
-      if (!shallowEqual(session, flushedState)) {
-        flushedState = session;
-        void persistor.flush();
-      }
-    });
+/** Calls `listener` during each dispatch that changes the selected value, compared shallowly. */
+function subscribeToChanges(
+  reduxStore: ReduxStore,
+  selectValue: () => unknown,
+  listener: () => void,
+): void {
+  let previousValue = selectValue();
+  reduxStore.subscribe(() => {
+    const value = selectValue();
+    // `flush` dispatches an action that copies the state, so comparing references would recurse.
+    if (!shallowEqual(value, previousValue)) {
+      previousValue = value;
+      listener();
+    }
   });
 }
 
-async function createPersistedStore(
+/**
+ * Resolves after rehydration with `initialState`. From then on each change is written without a
+ * timer delay. `initialState` itself is written only if `damage` is set.
+ */
+export async function startPersistence(
   dependencies: PersistenceDependencies,
-  validatedState: SessionState,
-): Promise<ReduxStore> {
-  const enqueueWrite = createWriteQueue(dependencies.store, (status) =>
-    reduxStore.dispatch(setWriteStatus(status)),
-  );
+  initialState: SessionState,
+  damage: Damage | null = null,
+): Promise<Persistence> {
+  const { store, logError } = dependencies;
+  const writeQueue = new WriteQueue<SessionState>({
+    storedState: damage ? null : initialState,
+    writeState: (state) => saveState(store, state),
+    onSuccess: () => reduxStore.dispatch(setWriteStatus("ok")),
+    onFailure: (cause) => {
+      logError("Store.save failed", cause);
+      reduxStore.dispatch(setWriteStatus("failed"));
+    },
+  });
   const reducer = createPersistedReducer({
     // Immer would otherwise freeze every saved session during the first tap.
-    getItem: async () => freeze(validatedState, true),
-    setItem: (_key: string, state: SessionState) => enqueueWrite(state),
-    removeItem: () => dependencies.store.clear(),
+    getItem: async () => freeze(initialState, true),
+    // Copied, because redux-persist adds `_persist` to the object that it passes, and mutates it.
+    setItem: async (_key: string, { activeSession, savedSessions, regulars }: SessionState) =>
+      writeQueue.enqueueState({ activeSession, savedSessions, regulars }),
+    removeItem: () => store.clear(),
   });
   const reduxStore: ReduxStore = createReduxStore(dependencies, reducer);
-  await startPersistor(reduxStore);
-  return reduxStore;
-}
+  const { dispatch, getState } = reduxStore;
 
-async function recoverFromCorruption(
-  dependencies: PersistenceDependencies,
-  corruptValue: string,
-): Promise<LoadResult> {
-  try {
-    await dependencies.backupStore.save(corruptValue);
-  } catch {
-    return { status: "failed", failure: "backupFailed" };
-  }
-  const reduxStore = await createPersistedStore(dependencies, EMPTY_SESSION_STATE);
-  reduxStore.dispatch(setCorruptionNoticeVisible(true));
-  return { status: "ready", reduxStore };
-}
-
-/** Writes nothing over a value that has not been validated or backed up. */
-export async function loadReduxStore(dependencies: PersistenceDependencies): Promise<LoadResult> {
-  try {
-    const storedValue = (await dependencies.store.load()) ?? serializeState(EMPTY_SESSION_STATE);
-    const result = parseState(storedValue);
-    switch (result.status) {
-      case "valid":
-        return {
-          status: "ready",
-          reduxStore: await createPersistedStore(dependencies, result.state),
-        };
-      case "corrupt":
-        return await recoverFromCorruption(dependencies, storedValue);
-      case "newerVersion":
-        return { status: "failed", failure: "newerVersion" };
-    }
-  } catch {
-    return { status: "failed", failure: "readFailed" };
-  }
-}
-
-export async function eraseStoredState(dependencies: PersistenceDependencies): Promise<LoadResult> {
-  try {
-    await dependencies.store.clear();
-  } catch {
-    return { status: "failed", failure: "eraseFailed" };
-  }
-  return {
-    status: "ready",
-    reduxStore: await createPersistedStore(dependencies, EMPTY_SESSION_STATE),
-  };
-}
-
-export function createUnpersistedStore(dependencies: ThunkDependencies): ReduxStore {
-  const reduxStore = createReduxStore(dependencies);
-  reduxStore.dispatch(setWriteStatus("disabled"));
-  return reduxStore;
+  dispatch(setDamage(damage));
+  subscribeToChanges(
+    reduxStore,
+    () => getState().storage.retryRequestCount,
+    () => writeQueue.writeLatestState(),
+  );
+  await new Promise<void>((resolve) => {
+    const persistor = persistStore(reduxStore, null, resolve);
+    subscribeToChanges(reduxStore, () => getState().session, persistor.flush);
+  });
+  return { reduxStore, stopWriting: () => writeQueue.stopWriting() };
 }

@@ -1,51 +1,52 @@
 import { createSelector, lruMemoize } from "@reduxjs/toolkit";
 
+import { hasCapacityForNewSession } from "@/lib/session/capacity";
 import { deriveCounters } from "@/lib/session/counters";
 import type { Session } from "@/lib/session/schema";
 import { deriveStats } from "@/lib/session/stats";
-import { hasCapacityForNewSession } from "@/services/storageLimit";
-import type { RootState } from "@/store";
 
-import { findActiveSession } from "./sessionSlice";
-import type { WriteStatus } from "./storageSlice";
+import type { RootState } from "./reduxStore";
+import { listSessions } from "./sessionState";
 
-export type StorageProblem = Exclude<WriteStatus, "ok"> | "corrupt";
-
-export function selectSessions(state: RootState): Session[] {
-  return state.session.sessions;
-}
-
-export function selectActiveSession(state: RootState): Session | undefined {
-  return findActiveSession(state.session);
+export function selectActiveSession(state: RootState): Session | null {
+  return state.session.activeSession;
 }
 
 export function selectHasActiveSession(state: RootState): boolean {
-  return state.session.activeSessionId !== null;
+  return state.session.activeSession !== null;
 }
 
 export function selectSessionById(state: RootState, sessionId: string): Session | undefined {
-  return selectSessions(state).find((session) => session.id === sessionId);
+  return listSessions(state.session).find((session) => session.id === sessionId);
 }
 
 /** Newest first. */
-export const selectSavedSessions = createSelector([selectSessions], (sessions) =>
-  sessions.filter((session) => session.status === "completed").reverse(),
+export const selectSavedSessions = createSelector(
+  [(state: RootState) => state.session.savedSessions],
+  (sessions) => [...sessions].reverse(),
 );
 
-export const selectHasStorageCapacity = createSelector([selectSessions], hasCapacityForNewSession);
+export function selectLastSavedSession(state: RootState): Session | undefined {
+  return state.session.savedSessions.at(-1);
+}
 
-/** The problem to show. Unsaved changes take precedence over an earlier corruption. */
-export function selectStorageProblem({ storage }: RootState): StorageProblem | null {
-  if (storage.writeStatus !== "ok") {
-    return storage.writeStatus;
-  }
-  return storage.isCorruptionNoticeVisible ? "corrupt" : null;
+export const selectHasStorageCapacity = createSelector(
+  [(state: RootState) => state.session],
+  (sessionState) => hasCapacityForNewSession(listSessions(sessionState)),
+);
+
+export function selectIsSavingDisabled(state: RootState): boolean {
+  return state.storage.writeStatus === "disabled";
 }
 
 // These take a session, so components work alike for the active session and a saved one.
 
-export const selectCounters = lruMemoize(deriveCounters);
+/** Home, which stays mounted, shows a saved session while another is open. */
+const MEMOIZE_OPTIONS = { maxSize: 3 };
 
-export const selectStats = lruMemoize((session: Session) =>
-  deriveStats(session, selectCounters(session)),
+export const selectCounters = lruMemoize(deriveCounters, MEMOIZE_OPTIONS);
+
+export const selectStats = lruMemoize(
+  (session: Session) => deriveStats(session, selectCounters(session)),
+  MEMOIZE_OPTIONS,
 );

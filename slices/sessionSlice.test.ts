@@ -7,6 +7,7 @@ import {
   deleteSavedSession,
   discardSession,
   removeRound,
+  reopenLastSession,
   replaceRound,
   setPlayerStatus,
   setWinner,
@@ -25,11 +26,22 @@ test("adds one round for a repeated request", () => {
 });
 
 test("rejects a second active session", () => {
-  const { reduxStore } = new SessionDriver();
+  const { reduxStore, session } = new SessionDriver();
 
   reduxStore.dispatch(startSession(SETUP));
 
-  expect(reduxStore.getState().session.sessions).toHaveLength(1);
+  expect(reduxStore.getState().session.activeSession).toBe(session);
+});
+
+test("does not reopen a saved session while another is active", () => {
+  const { reduxStore } = new SessionDriver();
+  reduxStore.dispatch(endSession("save"));
+  reduxStore.dispatch(startSession(SETUP));
+  const expectedState = reduxStore.getState().session;
+
+  reduxStore.dispatch(reopenLastSession());
+
+  expect(reduxStore.getState().session).toBe(expectedState);
 });
 
 test("counts players who left toward the 40-player limit", () => {
@@ -64,14 +76,14 @@ test("does not delete the active session as a saved one", () => {
 
   reduxStore.dispatch(deleteSavedSession(session.id));
 
-  expect(reduxStore.getState().session.sessions).toEqual([session]);
+  expect(reduxStore.getState().session.activeSession).toBe(session);
 });
 
 describe("a completed session", () => {
   const { session, lastRound } = new SessionDriver().generateRounds(1);
   const winnerAction = setWinner({ sessionId: session.id, roundNumber: 1, court: 1, winner: "A" });
 
-  function createStoreWithCompletedSession() {
+  function createReduxStoreWithSavedSession() {
     const { reduxStore } = new SessionDriver().generateRounds(1);
     reduxStore.dispatch(endSession("save"));
     return reduxStore;
@@ -84,18 +96,18 @@ describe("a completed session", () => {
     addRound({ ...lastRound, number: 2 }),
     replaceRound({ ...lastRound }),
     removeRound(1),
-    discardSession(),
+    discardSession(session),
   ])("is unchanged by $type", (action) => {
-    const reduxStore = createStoreWithCompletedSession();
-    const expectedState = reduxStore.getState();
+    const reduxStore = createReduxStoreWithSavedSession();
+    const expectedState = reduxStore.getState().session;
 
     reduxStore.dispatch(action);
 
-    expect(reduxStore.getState()).toBe(expectedState);
+    expect(reduxStore.getState().session).toBe(expectedState);
   });
 
-  test("does not pass a result on to the active session", () => {
-    const reduxStore = createStoreWithCompletedSession();
+  test("ignores a setWinner with its sessionId while another session is active", () => {
+    const reduxStore = createReduxStoreWithSavedSession();
     reduxStore.dispatch(startSession(SETUP));
     reduxStore.dispatch(generateNextRound(1));
     const expectedState = reduxStore.getState();

@@ -10,8 +10,8 @@ import {
 import { convertLineupToRound } from "@/lib/session/lineups";
 import type { Round, Session } from "@/lib/session/schema";
 import { createSession, type SessionSetup } from "@/lib/session/setup";
-import type { AppThunk, ThunkDependencies } from "@/store";
 
+import type { AppThunk, ThunkDependencies } from "./reduxStore";
 import { selectActiveSession } from "./selectors";
 import {
   addRound,
@@ -46,11 +46,11 @@ export function startSession(setup: SessionSetup): AppThunk {
 }
 
 export function endSession(choice: EndSessionChoice): AppThunk {
-  return (dispatch, _getState, { getCurrentTime }) => {
-    if (choice === "save") {
-      dispatch(completeSession({ endedAt: getCurrentTime().toISOString() }));
-    } else {
-      dispatch(discardSession());
+  return (dispatch, getState, { getCurrentTime }) => {
+    const session = selectActiveSession(getState());
+    if (session) {
+      const endedAt = getCurrentTime().toISOString();
+      dispatch(choice === "save" ? completeSession({ endedAt }) : discardSession(session));
     }
   };
 }

@@ -1,12 +1,12 @@
 import type { Gender, Mode } from "@/lib/pairing/types";
 import type { Round, Session, Side } from "@/lib/session/schema";
 import { resolveSetup } from "@/lib/session/setup";
+import { createReduxStore, type ReduxStore } from "@/slices/reduxStore";
 import { addPlayer, setPlayerStatus, setWinner } from "@/slices/sessionSlice";
 import { generateNextRound, regenerateRound, startSession } from "@/slices/sessionThunks";
-import { createReduxStore, type ReduxStore } from "@/store";
 
 import { ROUND_DURATION_MS, type ManualClock } from "./ManualClock";
-import { createSeededDependencies, getActiveSession } from "./seededStore";
+import { createSeededDependencies, getActiveSession } from "./seededReduxStore";
 
 export interface SessionOptions {
   mode?: Mode;

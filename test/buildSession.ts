@@ -7,7 +7,7 @@ import type { Session, Side } from "@/lib/session/schema";
 import { createSession, resolveSetup } from "@/lib/session/setup";
 
 import { ROUND_DURATION_MS } from "./ManualClock";
-import { createSeededDependencies } from "./seededStore";
+import { createSeededDependencies } from "./seededReduxStore";
 import type { SessionOptions } from "./SessionDriver";
 
 export interface RoundDefinition {

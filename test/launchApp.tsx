@@ -4,7 +4,7 @@ import { App } from "@/App";
 import type { Session } from "@/lib/session/schema";
 
 import { FakeDialog } from "./FakeDialog";
-import { createSeededDependencies } from "./seededStore";
+import { createSeededDependencies } from "./seededReduxStore";
 import { serializeSessions } from "./storedValues";
 
 /** The stand-ins for one phone. Storage outlives a launch, and Jest's fake timers are the clock. */
@@ -49,5 +49,5 @@ export function restartApp(device: TestDevice) {
 }
 
 export function readStoredSessions({ store }: TestDevice): Session[] {
-  return JSON.parse(store.value ?? "").sessions;
+  return store.value === null ? [] : JSON.parse(store.value).sessions;
 }

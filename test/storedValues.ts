@@ -1,15 +1,18 @@
 import times from "lodash/times";
 
-import type { Session } from "@/lib/session/schema";
-import { serializeState } from "@/services/schema";
+import type { Person, Session } from "@/lib/session/schema";
+import { serializeState } from "@/services/storedState";
 
 import { markCompleted } from "./buildSession";
 import { SessionDriver } from "./SessionDriver";
 
 /** The stored value for `sessions`, of which only the last may be active. */
-export function serializeSessions(sessions: Session[]): string {
-  const activeSessionId = sessions.find((session) => session.status === "active")?.id ?? null;
-  return serializeState({ activeSessionId, sessions });
+export function serializeSessions(sessions: Session[], regulars: Person[] = []): string {
+  return serializeState({
+    activeSession: sessions.find((session) => session.status === "active") ?? null,
+    savedSessions: sessions.filter((session) => session.status === "completed"),
+    regulars,
+  });
 }
 
 /** Completed sessions of 16 players and 10 scored rounds. */

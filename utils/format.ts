@@ -69,9 +69,9 @@ export function formatWinRate(winRate: number | null): string {
   return winRate === null ? "—" : `${Math.round(winRate * 100)}%`;
 }
 
-export function formatSessionSize({ courts, players, rounds }: Session): string {
+export function formatSessionSize({ courtNumbers, players, rounds }: Session): string {
   return [
-    formatCount(courts, "court"),
+    formatCount(courtNumbers.length, "court"),
     formatPlayerCount(players.length),
     formatCount(rounds.length, "round"),
   ].join(" · ");

@@ -1,8 +1,11 @@
 // Sentences that explain a round to the organiser. `null` means that there is nothing to explain.
 import type { ConsecutiveRest } from "@/lib/session/consecutiveRests";
 import { hasAlternatingGroups, type CourtUsage } from "@/lib/session/courtUsage";
+import { countUnscoredMatches } from "@/lib/session/rounds";
+import type { Round } from "@/lib/session/schema";
 
 import {
+  formatCount,
   formatLabels,
   formatList,
   formatPlayerCount,
@@ -51,4 +54,12 @@ export function formatConsecutiveRestMessage(rest: ConsecutiveRest): string {
   const verb = rest.players.length === 1 ? "rests" : "rest";
   const previouslyResting = formatPlayerCount(rest.previouslyRestingCount, rest.gender);
   return `${formatLabels(rest.players)} ${verb} twice in a row: ${previouslyResting} rested last round and only ${rest.playingCount} can play.`;
+}
+
+export function formatUnscoredMessage(round: Round): string | null {
+  const count = countUnscoredMatches(round);
+  const matches = formatCount(count, "match", "matches");
+  return count === 0
+    ? null
+    : `${matches} in round ${round.number} ${count === 1 ? "has" : "have"} no result`;
 }

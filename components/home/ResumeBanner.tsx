@@ -12,10 +12,10 @@ interface ResumeBannerProps {
 }
 
 export function ResumeBanner({ session, onResume }: ResumeBannerProps): ReactElement {
-  const { mode, courts, players, rounds } = session;
+  const { mode, courtNumbers, players, rounds } = session;
   const details = [
     MODE_NAMES[mode],
-    formatCount(courts, "court"),
+    formatCount(courtNumbers.length, "court"),
     formatPlayerCount(filterActivePlayers(players).length),
   ];
   return (

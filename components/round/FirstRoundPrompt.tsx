@@ -13,7 +13,7 @@ export function FirstRoundPrompt({ session }: { session: Session }): ReactElemen
     <>
       <EmptyState
         icon="people-outline"
-        title={`${MODE_NAMES[session.mode]} on ${formatCount(session.courts, "court")}`}
+        title={`${MODE_NAMES[session.mode]} on ${formatCount(session.courtNumbers.length, "court")}`}
         message="Give each player a number from the list, then generate the first round."
       />
       <SectionHeading title={`Players · ${players.length}`} />

@@ -23,7 +23,7 @@ const BLOCKER_HINTS: Record<RegenerateBlocker, string> = {
 export function RoundSummary({ session, round }: { session: Session; round: Round }): ReactElement {
   const dispatch = useAppDispatch();
   const blocker = findRegenerateBlocker(session, round);
-  const courtsInUse = `${round.matches.length} of ${formatCount(session.courts, "court")}`;
+  const courtsInUse = `${round.matches.length} of ${formatCount(session.courtNumbers.length, "court")}`;
   useAnnouncement(`Round ${round.number} is ready`, round.createdAt);
 
   return (

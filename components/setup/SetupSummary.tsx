@@ -15,7 +15,11 @@ import { formatAlternatingGroupsMessage } from "@/utils/roundMessages";
 export function SetupSummary({ setup }: { setup: SessionSetup }): ReactElement {
   const { mode, courtCount, playerCount } = setup;
   const requiredCount = countRequiredPlayers(mode, courtCount);
-  const usage = getCourtUsage({ mode, courts: courtCount, players: createInitialPlayers(setup) });
+  const usage = getCourtUsage({
+    mode,
+    courtNumbers: new Array(courtCount),
+    players: createInitialPlayers(setup),
+  });
   const isValid = findSetupError(setup) === null;
 
   return (

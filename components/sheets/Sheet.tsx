@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useRef, type ReactElement, type ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
+import { StorageNotice } from "@/components/storage/StorageNotice";
 import { AppText } from "@/components/ui/AppText";
 import { IconButton } from "@/components/ui/IconButton";
 import { COLUMN_STYLE, RADIUS, SPACING } from "@/constants/theme";
@@ -58,6 +59,7 @@ export function Sheet({
           <IconButton icon="close" accessibilityLabel="Close" onPress={navigation.goBack} />
         </View>
         {action}
+        <StorageNotice />
       </View>
       {/* Without nestedScrollEnabled, a downward drag on Android moves the sheet, not the list. */}
       <ScrollView

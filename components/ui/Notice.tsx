@@ -47,8 +47,9 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     gap: SPACING.sm,
-    padding: SPACING.md,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
     borderRadius: RADIUS.sm,
   },
-  message: { flex: 1, fontWeight: "600" },
+  message: { flex: 1, paddingVertical: SPACING.xs, fontWeight: "600" },
 });

@@ -1,9 +1,10 @@
 import { useEffect, useRef, type ReactElement, type ReactNode } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet } from "react-native";
 
 import { COLUMN_STYLE, SPACING } from "@/constants/theme";
 import { useContentStyle } from "@/hooks/useContentStyle";
-import { useTheme } from "@/hooks/useTheme";
+
+import { PinnedFooter } from "./PinnedFooter";
 
 interface ScrollScreenProps {
   children: ReactNode;
@@ -11,14 +12,16 @@ interface ScrollScreenProps {
   footer?: ReactNode;
   /** The content scrolls to the top whenever this value changes. */
   scrollResetKey?: string;
+  /** Uses the whole width of a tablet, and small gaps. */
+  isDense?: boolean;
 }
 
 export function ScrollScreen({
   children,
   footer,
   scrollResetKey,
+  isDense = false,
 }: ScrollScreenProps): ReactElement {
-  const theme = useTheme();
   const bottomEdgeStyle = useContentStyle();
   const scrollViewRef = useRef<ScrollView>(null);
 
@@ -30,21 +33,22 @@ export function ScrollScreen({
     <>
       <ScrollView
         ref={scrollViewRef}
-        contentContainerStyle={[styles.content, footer ? COLUMN_STYLE : bottomEdgeStyle]}
+        automaticallyAdjustKeyboardInsets
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[
+          styles.content,
+          footer ? COLUMN_STYLE : bottomEdgeStyle,
+          isDense && styles.dense,
+        ]}
       >
         {children}
       </ScrollView>
-      {footer && (
-        <View style={[styles.footer, { backgroundColor: theme.card, borderColor: theme.border }]}>
-          <View style={[styles.footerContent, bottomEdgeStyle]}>{footer}</View>
-        </View>
-      )}
+      {footer && <PinnedFooter>{footer}</PinnedFooter>}
     </>
   );
 }
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.md, paddingTop: SPACING.sm, paddingBottom: SPACING.lg },
-  footer: { borderTopWidth: 1 },
-  footerContent: { gap: SPACING.sm, paddingTop: SPACING.sm },
+  dense: { maxWidth: "100%", gap: 6, paddingTop: 0, paddingHorizontal: SPACING.md },
 });

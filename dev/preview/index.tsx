@@ -3,7 +3,7 @@
 import { App } from "@/App";
 import type { ShowDialog } from "@/services/dialog";
 import type { Store } from "@/services/Store";
-import { createSeededDependencies } from "@/test/seededStore";
+import { createSeededDependencies } from "@/test/seededReduxStore";
 import { registerRootComponent } from "expo";
 import noop from "lodash/noop";
 import { useCallback, useState, type ReactElement } from "react";

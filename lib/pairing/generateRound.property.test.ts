@@ -41,7 +41,7 @@ describe("in every mode, with random roster changes", () => {
       };
 
       expect(round.matches).toHaveLength(
-        Math.min(session.courts, Math.floor(capacityByMode[session.mode])),
+        Math.min(session.courtNumbers.length, Math.floor(capacityByMode[session.mode])),
       );
     });
   });

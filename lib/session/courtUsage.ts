@@ -22,14 +22,14 @@ export interface CourtUsage {
 /** How the active players will fill the courts in the next round. */
 export function getCourtUsage({
   mode,
-  courts,
+  courtNumbers,
   players,
-}: Pick<Session, "mode" | "courts" | "players">): CourtUsage {
+}: Pick<Session, "mode" | "courtNumbers" | "players">): CourtUsage {
   const activePlayers = filterActivePlayers(players);
-  const courtsInUse = countCourtsInUse(mode, courts, activePlayers);
+  const courtsInUse = countCourtsInUse(mode, courtNumbers.length, activePlayers);
   return {
     courtsInUse,
-    emptyCourtCount: courts - courtsInUse,
+    emptyCourtCount: courtNumbers.length - courtsInUse,
     restingCount: activePlayers.length - courtsInUse * getPlayersPerMatch(mode),
     queues: createRestQueues(mode, activePlayers).map((queue) => ({
       gender: queue.gender,

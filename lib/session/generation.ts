@@ -1,5 +1,4 @@
 // Decides whether a round can be generated or regenerated, and builds the engine's request.
-import range from "lodash/range";
 import xor from "lodash/xor";
 
 import { MAX_ROUND_COUNT } from "@/constants/limits";
@@ -34,7 +33,7 @@ export function createNextRoundRequest(session: Session): PairingRequest {
   const { players, pairHistory } = deriveCounters(session);
   return {
     mode: session.mode,
-    courtNumbers: range(1, session.courts + 1),
+    courtNumbers: session.courtNumbers,
     players: filterActivePlayers(players),
     pairHistory,
     fixedPairs: [],

@@ -59,7 +59,7 @@ export function createSession(setup: SessionSetup, id: string, createdAt: string
     id,
     status: "active",
     mode: setup.mode,
-    courts: setup.courtCount,
+    courtNumbers: times(setup.courtCount, (index) => index + 1),
     createdAt,
     endedAt: null,
     players: createInitialPlayers(setup),

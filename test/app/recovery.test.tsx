@@ -1,21 +1,34 @@
 import { act, screen } from "@testing-library/react-native";
 
-import { buildSession } from "../buildSession";
-import { createTestDevice, launchApp, launchWithSessions, readStoredSessions } from "../launchApp";
+import { buildSession, markCompleted } from "../buildSession";
+import {
+  createTestDevice,
+  launchApp,
+  launchWithSessions,
+  readStoredSessions,
+  restartApp,
+} from "../launchApp";
 import { getButton, getHeading, getWinButton, listNotices } from "../screenQueries";
 import { createTypicalHistory, serializeSessions } from "../storedValues";
-import { pressButton, pressWin, startNewSession } from "../userActions";
+import {
+  advanceTime,
+  playRounds,
+  pressButton,
+  pressButtons,
+  pressWin,
+  startNewSession,
+} from "../userActions";
 
 const SESSION = buildSession({ rounds: [{ matches: ["P1 P2 vs P3 P4"] }] });
 const STORED_VALUE = serializeSessions([SESSION]);
 
 test("holds the splash screen until the stored state has loaded", async () => {
   const device = createTestDevice(STORED_VALUE);
-  const resumeOperations = device.store.pauseOperations();
+  const resumeRead = device.store.pauseNextOperation();
   await launchApp(device);
   expect(device.hideSplashScreen).not.toHaveBeenCalled();
 
-  await act(async () => resumeOperations());
+  await act(async () => resumeRead());
 
   expect(device.hideSplashScreen).toHaveBeenCalled();
 });
@@ -44,6 +57,46 @@ describe("a failed write", () => {
     ]);
   });
 
+  test("shows its notice on a sheet", async () => {
+    await failWrite();
+
+    await pressButton("Players");
+
+    expect(listNotices()).toEqual([expect.stringContaining("not saved")]);
+  });
+
+  test("is retried from the notice", async () => {
+    const device = await failWrite();
+    device.store.writeError = null;
+
+    await pressButton("Retry");
+
+    expect(readStoredSessions(device)[0].rounds[0].matches[0].winner).toBe("A");
+  });
+
+  test("is retried after the session has ended", async () => {
+    const device = await failWrite();
+    await playRounds(4);
+    await pressButton("End session");
+    await device.dialog.chooseAction("Save to history");
+    device.store.writeError = null;
+
+    await advanceTime(5000);
+    await restartApp(device);
+    await pressButton("History");
+
+    expect(getButton(/^Doubles.*5 rounds/)).toBeVisible();
+  });
+
+  test("is not retried after the app is unmounted", async () => {
+    const { store } = await failWrite();
+
+    screen.unmount();
+    await advanceTime(5000);
+
+    expect(store.saveCallCount).toBe(1);
+  });
+
   test("clears its notice when the next change is saved", async () => {
     const { store } = await failWrite();
     store.writeError = null;
@@ -54,7 +107,38 @@ describe("a failed write", () => {
   });
 });
 
+test("shows a notice when a write never settles", async () => {
+  const { store } = await launchWithSessions(SESSION);
+  store.pauseNextOperation();
+
+  await pressWin(1, "A");
+  await advanceTime(5000);
+
+  expect(listNotices()).toEqual([expect.stringContaining("not saved")]);
+});
+
+test("does not report an exception during the load as a read failure", async () => {
+  const device = createTestDevice("{");
+  device.logError = jest.fn().mockImplementationOnce(() => {
+    throw new TypeError("injected exception");
+  });
+
+  await launchApp(device);
+
+  expect(screen.getByText(/fault of its own/)).toBeVisible();
+});
+
 describe("corrupt data", () => {
+  test("gives the number of damaged sessions", async () => {
+    const damagedSession = { ...markCompleted(SESSION), id: "damaged", players: [] };
+
+    await launchWithSessions(damagedSession, SESSION);
+
+    expect(listNotices()).toEqual([
+      "1 damaged session could not be opened. A backup is kept on this phone.",
+    ]);
+  });
+
   test("starts clean with a notice", async () => {
     await launchApp(createTestDevice("{"));
 
@@ -98,6 +182,27 @@ describe("a failed read", () => {
     expect(store.saveCallCount).toBe(0);
   });
 
+  test("says on Home that History is unavailable", async () => {
+    await failRead();
+
+    await pressButton("Continue without saving");
+
+    expect(getHeading("History is unavailable")).toBeVisible();
+  });
+
+  test("says in End session that the session cannot be kept", async () => {
+    const { dialog } = await failRead();
+
+    await pressButtons("Continue without saving", "New session", "Start", "End session");
+
+    expect(dialog.requests).toMatchObject([
+      {
+        message: "Saving is off, so this session cannot be kept.",
+        actions: [{ label: "Discard" }],
+      },
+    ]);
+  });
+
   test.each([
     { action: "Erase", expected: [] },
     { action: "Cancel", expected: [SESSION] },
@@ -112,7 +217,7 @@ describe("a failed read", () => {
 });
 
 test("asks for an update when the data has a newer schemaVersion", async () => {
-  await launchApp(createTestDevice('{"schemaVersion":2}'));
+  await launchApp(createTestDevice('{"schemaVersion":3}'));
 
   expect(screen.getByText(/newer version of Dinkwheel/)).toBeVisible();
 });
@@ -143,9 +248,16 @@ describe("an exception in a screen", () => {
     expect(getHeading("Something went wrong")).toBeVisible();
   });
 
+  test("can show the error", async () => {
+    await crashRoundScreen();
+
+    await pressButton("Show the error");
+
+    expect(screen.getByText("Error: injected exception")).toBeVisible();
+  });
+
   test("recovers to Home without a write", async () => {
     const { store } = await crashRoundScreen();
-    store.saveCallCount = 0;
 
     await pressButton("Back to Home");
 

@@ -1,17 +1,22 @@
 import {
   configureStore,
   type Reducer,
-  type Store,
+  type Store as BaseReduxStore,
   type ThunkAction,
   type ThunkDispatch,
   type UnknownAction,
 } from "@reduxjs/toolkit";
 
-import { sessionSlice, type SessionState } from "@/slices/sessionSlice";
-import { storageSlice, type StorageState } from "@/slices/storageSlice";
+import type { Session } from "@/lib/session/schema";
+
+import { discardSlice } from "./discardSlice";
+import { sessionSlice } from "./sessionSlice";
+import type { SessionState } from "./sessionState";
+import { storageSlice, type StorageState } from "./storageSlice";
 
 export interface RootState {
   session: SessionState;
+  discardedSession: Session | null;
   storage: StorageState;
 }
 
@@ -23,7 +28,7 @@ export interface ThunkDependencies {
 
 export type AppDispatch = ThunkDispatch<RootState, ThunkDependencies, UnknownAction>;
 export type AppThunk = ThunkAction<void, RootState, ThunkDependencies, UnknownAction>;
-export type ReduxStore = Store<RootState> & { dispatch: AppDispatch };
+export type ReduxStore = BaseReduxStore<RootState> & { dispatch: AppDispatch };
 
 /** With the default `sessionReducer`, state lives in memory only. */
 export function createReduxStore(
@@ -31,7 +36,11 @@ export function createReduxStore(
   sessionReducer: Reducer<SessionState> = sessionSlice.reducer,
 ): ReduxStore {
   return configureStore({
-    reducer: { session: sessionReducer, storage: storageSlice.reducer },
+    reducer: {
+      session: sessionReducer,
+      discardedSession: discardSlice.reducer,
+      storage: storageSlice.reducer,
+    },
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({
         thunk: { extraArgument: dependencies },

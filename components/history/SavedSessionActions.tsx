@@ -1,0 +1,40 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+
+import { Button } from "@/components/ui/Button";
+import { Row } from "@/components/ui/Row";
+import { useAppDispatch } from "@/hooks/useAppDispatch";
+import { useCanReopen } from "@/hooks/useCanReopen";
+import type { Session } from "@/lib/session/schema";
+import { ACTIVE_SESSION_ROUTES, type RootNavigation } from "@/navigation/routes";
+import { reopenLastSession } from "@/slices/sessionSlice";
+
+export function SavedSessionActions({ session }: { session: Session }): ReactElement {
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation<RootNavigation>();
+  const canReopen = useCanReopen(session);
+
+  function reopenSession(): void {
+    dispatch(reopenLastSession());
+    navigation.reset({ routes: ACTIVE_SESSION_ROUTES });
+  }
+
+  return (
+    <Row>
+      {canReopen && (
+        <Button
+          variant="secondary"
+          icon="arrow-undo"
+          label="Reopen"
+          style={styles.button}
+          onPress={reopenSession}
+        />
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { flexGrow: 1 },
+});
