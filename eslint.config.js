@@ -1,19 +1,52 @@
 const { defineConfig, globalIgnores } = require("eslint/config");
 const expoConfig = require("eslint-config-expo/flat");
+const globals = require("globals");
 
 const testFiles = ["**/*.test.{ts,tsx}", "test/**"];
-const uiDirectories = ["./components", "./hooks", "./navigation", "./screens"];
+const nonAppFiles = [...testFiles, "dev/**", "*.config.js", "plugins/**"];
 
-/** Code in each `target` may not import from `from`. */
-const importBoundaries = [
-  { target: ".", from: ["./dev", "./test"] },
-  { target: ["./components", "./hooks"], from: "./screens" },
-  { target: "./components/ui", from: ["./slices", "./lib", "./services"] },
-  { target: ["./constants", "./lib", "./services", "./slices", "./utils"], from: uiDirectories },
-  { target: ["./constants", "./lib", "./utils"], from: ["./services", "./slices", "./store.ts"] },
-  { target: "./lib", from: "./utils" },
-  { target: "./lib/pairing", from: "./lib/session" },
+/** Code may import only from its own layer and from those after it. */
+const layers = [
+  ["./dev", "./test"],
+  ["./index.tsx"],
+  ["./App.tsx"],
+  [
+    "./navigation/RootNavigator.tsx",
+    "./navigation/ScreenLayout.tsx",
+    "./navigation/screenOptions.tsx",
+  ],
+  ["./screens"],
+  ["./components"],
+  ["./hooks"],
+  ["./navigation/routes.ts"],
+  ["./services"],
+  ["./slices"],
+  ["./utils"],
+  ["./lib/session"],
+  ["./lib/names"],
+  ["./lib/pairing"],
+  ["./constants"],
 ];
+
+const importBoundaries = [
+  ...layers.slice(1).map((target, index) => ({ target, from: layers.slice(0, index + 1).flat() })),
+  {
+    target: "./components/ui",
+    from: ["./lib", "./navigation", "./services", "./slices", "./utils"],
+  },
+  { target: "./components/ui", from: "./components", except: ["./ui"] },
+  {
+    target: "./components/ui",
+    from: "./hooks",
+    except: ["./useAnnouncement.ts", "./useContentStyle.ts", "./useDevice.ts", "./useTheme.ts"],
+  },
+];
+
+const reduxPackages = ["react-redux", "redux*", "@reduxjs/*"];
+
+/** The browser globals that React Native also provides and that the app uses. */
+const phoneGlobals = ["clearTimeout", "console", "setTimeout", "TextEncoder"];
+const browserGlobals = Object.keys(globals.browser).filter((name) => !phoneGlobals.includes(name));
 
 module.exports = defineConfig([
   globalIgnores(["**/dist/", "**/.expo/", "android/", "ios/", "coverage/"]),
@@ -40,15 +73,25 @@ module.exports = defineConfig([
     },
   },
   {
-    ignores: [...testFiles, "dev/**"],
-    rules: { "import/no-restricted-paths": ["error", { zones: importBoundaries }] },
+    ignores: nonAppFiles,
+    rules: {
+      "import/no-restricted-paths": ["error", { zones: importBoundaries }],
+      "no-restricted-globals": ["error", "globalThis", ...browserGlobals],
+    },
+  },
+  {
+    files: ["components/ui/**"],
+    rules: {
+      "no-restricted-imports": ["error", { patterns: [...reduxPackages, "@react-navigation/*"] }],
+    },
   },
   {
     files: ["lib/**"],
+    ignores: testFiles,
     rules: {
       "no-restricted-imports": [
         "error",
-        { patterns: ["react*", "@react*", "redux*", "@reduxjs/*", "expo*", "@expo/*"] },
+        { patterns: [...reduxPackages, "react*", "@react*", "expo*", "@expo/*"] },
       ],
     },
   },

@@ -18,6 +18,12 @@ describe.each([
   ["light", LIGHT_THEME],
   ["dark", DARK_THEME],
 ])("the %s theme", (_name, theme) => {
+  test("gives each tone its own text colour", () => {
+    const colors = Object.values(theme.tones).map((tone) => tone.text);
+
+    expect(new Set(colors).size).toBe(colors.length);
+  });
+
   test.each(Object.entries(theme.tones))(
     "gives %s text a contrast of at least 4.5",
     (_tone, { fill, text }) => {

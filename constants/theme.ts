@@ -3,6 +3,7 @@ import type { TextStyle, ViewStyle } from "react-native";
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 28 } as const;
 export const RADIUS = { sm: 12, md: 16, lg: 20, xl: 26, pill: 999 } as const;
 export const MIN_TOUCH_SIZE = 48;
+export const MIN_TABLET_WIDTH = 700;
 
 /** The padded, centred column that holds a screen's content. */
 export const COLUMN_STYLE = {
@@ -16,7 +17,7 @@ export const TYPOGRAPHY = {
   display: { fontSize: 32, fontWeight: "900", letterSpacing: -0.8 },
   title: { fontSize: 22, fontWeight: "900", letterSpacing: -0.4 },
   heading: { fontSize: 17, fontWeight: "900" },
-  player: { fontSize: 18, fontWeight: "900" },
+  player: { fontSize: 18, fontWeight: "800" },
   label: { fontSize: 15, fontWeight: "800" },
   body: { fontSize: 15, fontWeight: "400" },
   caption: { fontSize: 13, fontWeight: "500" },
@@ -24,7 +25,7 @@ export const TYPOGRAPHY = {
 } as const satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof TYPOGRAPHY;
-export type Tone = "neutral" | "accent" | "success" | "warning" | "error";
+export type Tone = "neutral" | "accent" | "success" | "warning" | "error" | "man" | "woman";
 
 export interface Theme {
   isDark: boolean;
@@ -57,6 +58,8 @@ export const LIGHT_THEME: Theme = {
     success: { fill: "#dcfce7", text: "#15803d" },
     warning: { fill: "#fef3c7", text: "#b45309" },
     error: { fill: "#fee2e2", text: "#b91c1c" },
+    man: { fill: "#e0e7ff", text: "#4338ca" },
+    woman: { fill: "#fae8ff", text: "#a21caf" },
   },
 };
 
@@ -76,6 +79,8 @@ export const DARK_THEME: Theme = {
     success: { fill: "#163635", text: "#4ade80" },
     warning: { fill: "#383028", text: "#fbbf24" },
     error: { fill: "#372231", text: "#f87171" },
+    man: { fill: "#252b54", text: "#a5b4fc" },
+    woman: { fill: "#3a2247", text: "#f0abfc" },
   },
 };
 

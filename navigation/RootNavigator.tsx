@@ -1,22 +1,21 @@
-import {
-  DefaultTheme,
-  NavigationContainer,
-  type Theme as NavigationTheme,
-} from "@react-navigation/native";
-import {
-  createNativeStackNavigator,
-  type NativeStackNavigationOptions,
-} from "@react-navigation/native-stack";
-import type { ReactElement } from "react";
+import { NavigationContainer } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import type { PropsWithChildren, ReactElement } from "react";
 
 import { EndSessionButton } from "@/components/round/EndSessionButton";
-import { RADIUS, type Theme } from "@/constants/theme";
+import { RoundTitle } from "@/components/round/RoundTitle";
 import { useAppSelector } from "@/hooks/useAppSelector";
 import { useTheme } from "@/hooks/useTheme";
+import { BoardScreen } from "@/screens/BoardScreen";
+import { CourtsScreen } from "@/screens/CourtsScreen";
 import { HistoryScreen } from "@/screens/HistoryScreen";
 import { HomeScreen } from "@/screens/HomeScreen";
+import { LateArrivalsScreen } from "@/screens/LateArrivalsScreen";
+import { NamesScreen } from "@/screens/NamesScreen";
 import { PlayerFilterScreen } from "@/screens/PlayerFilterScreen";
+import { PlayerSettingsScreen } from "@/screens/PlayerSettingsScreen";
 import { PlayersScreen } from "@/screens/PlayersScreen";
+import { RegularSettingsScreen } from "@/screens/RegularSettingsScreen";
 import { RoundDetailScreen } from "@/screens/RoundDetailScreen";
 import { RoundHistoryScreen } from "@/screens/RoundHistoryScreen";
 import { RoundPickerScreen } from "@/screens/RoundPickerScreen";
@@ -24,41 +23,22 @@ import { RoundScreen } from "@/screens/RoundScreen";
 import { SavedSessionScreen } from "@/screens/SavedSessionScreen";
 import { SetupScreen } from "@/screens/SetupScreen";
 import { StatsScreen } from "@/screens/StatsScreen";
+import { SwapScreen } from "@/screens/SwapScreen";
 import { selectHasActiveSession } from "@/slices/selectors";
 
-import type { RootStackParamList } from "./routes";
+import { ACTIVE_SESSION_ROUTES, type RootStackParamList } from "./routes";
 import { ScreenLayout } from "./ScreenLayout";
+import {
+  createNavigationTheme,
+  getFormOptions,
+  SCREEN_OPTIONS,
+  SHEET_OPTIONS,
+} from "./screenOptions";
 
-const Stack = createNativeStackNavigator<RootStackParamList>();
+const { Navigator, Group, Screen } = createNativeStackNavigator<RootStackParamList>();
 
-const SCREEN_OPTIONS: NativeStackNavigationOptions = {
-  headerShadowVisible: false,
-  headerBackButtonDisplayMode: "minimal",
-  headerTitleStyle: { fontSize: 17, fontWeight: "800" },
-};
-
-const SHEET_OPTIONS: NativeStackNavigationOptions = {
-  presentation: "formSheet",
-  headerShown: false,
-  // Android lays the content out for the largest detent, so a smaller one would cut the list off.
-  sheetAllowedDetents: [0.9],
-  sheetCornerRadius: RADIUS.xl,
-};
-
-function createNavigationTheme(theme: Theme): NavigationTheme {
-  const { background, text, border, tones } = theme;
-  return {
-    dark: theme.isDark,
-    fonts: DefaultTheme.fonts,
-    colors: {
-      background,
-      text,
-      border,
-      card: background,
-      primary: tones.accent.text,
-      notification: tones.error.text,
-    },
-  };
+function renderScreenLayout({ children }: PropsWithChildren): ReactElement {
+  return <ScreenLayout>{children}</ScreenLayout>;
 }
 
 interface RootNavigatorProps {
@@ -68,55 +48,75 @@ interface RootNavigatorProps {
 
 export function RootNavigator({ shouldResumeSession }: RootNavigatorProps): ReactElement {
   const theme = useTheme();
-  const hasActiveSession = useAppSelector(selectHasActiveSession);
-  const initialRouteNames = shouldResumeSession && hasActiveSession ? ["Home", "Round"] : ["Home"];
+  const opensOnRound = useAppSelector(selectHasActiveSession) && shouldResumeSession;
 
   return (
     <NavigationContainer
       theme={createNavigationTheme(theme)}
-      initialState={{ routes: initialRouteNames.map((name) => ({ name })) }}
+      initialState={opensOnRound ? { routes: ACTIVE_SESSION_ROUTES } : undefined}
     >
-      <Stack.Navigator>
-        <Stack.Group
-          screenOptions={SCREEN_OPTIONS}
-          screenLayout={({ children }) => <ScreenLayout>{children}</ScreenLayout>}
-        >
-          <Stack.Screen name="Home" component={HomeScreen} options={{ title: "Dinkwheel" }} />
-          <Stack.Screen name="Setup" component={SetupScreen} options={{ title: "Session Setup" }} />
-          <Stack.Screen
+      <Navigator>
+        <Group screenOptions={SCREEN_OPTIONS} screenLayout={renderScreenLayout}>
+          <Screen name="Home" component={HomeScreen} options={{ title: "Dinkwheel" }} />
+          <Screen name="Setup" component={SetupScreen} options={{ title: "Session Setup" }} />
+          <Screen name="Names" component={NamesScreen} options={{ title: "Who is playing" }} />
+          <Screen
             name="Round"
             component={RoundScreen}
-            options={{ title: "Session", headerRight: () => <EndSessionButton /> }}
+            layout={({ children }) => (
+              <ScreenLayout hasStorageNotice={false}>{children}</ScreenLayout>
+            )}
+            options={{ headerTitle: () => <RoundTitle />, headerRight: () => <EndSessionButton /> }}
           />
-          <Stack.Screen
+          <Screen
+            name="Board"
+            component={BoardScreen}
+            options={{ headerTitle: () => <RoundTitle /> }}
+          />
+          <Screen
             name="RoundHistory"
             component={RoundHistoryScreen}
             options={{ title: "Round History" }}
           />
-          <Stack.Screen
+          <Screen
             name="RoundDetail"
             component={RoundDetailScreen}
             options={{ title: "Round Detail" }}
           />
-          <Stack.Screen name="Stats" component={StatsScreen} />
+          <Screen name="Stats" component={StatsScreen} />
           {/* From iOS 26 the back gesture covers the whole screen and competes with row swipes. */}
-          <Stack.Screen
+          <Screen
             name="History"
             component={HistoryScreen}
             options={{ fullScreenGestureEnabled: false }}
           />
-          <Stack.Screen
+          <Screen
             name="SavedSession"
             component={SavedSessionScreen}
             options={{ title: "Saved Session" }}
           />
-        </Stack.Group>
-        <Stack.Group screenOptions={SHEET_OPTIONS}>
-          <Stack.Screen name="Players" component={PlayersScreen} />
-          <Stack.Screen name="PlayerFilter" component={PlayerFilterScreen} />
-          <Stack.Screen name="RoundPicker" component={RoundPickerScreen} />
-        </Stack.Group>
-      </Stack.Navigator>
+        </Group>
+        <Group screenOptions={getFormOptions} screenLayout={renderScreenLayout}>
+          <Screen name="PlayerSettings" component={PlayerSettingsScreen} />
+          <Screen
+            name="LateArrivals"
+            component={LateArrivalsScreen}
+            options={{ title: "Late arrivals" }}
+          />
+          <Screen
+            name="RegularSettings"
+            component={RegularSettingsScreen}
+            options={{ title: "Edit regular" }}
+          />
+        </Group>
+        <Group screenOptions={SHEET_OPTIONS}>
+          <Screen name="Players" component={PlayersScreen} />
+          <Screen name="Courts" component={CourtsScreen} />
+          <Screen name="Swap" component={SwapScreen} />
+          <Screen name="PlayerFilter" component={PlayerFilterScreen} />
+          <Screen name="RoundPicker" component={RoundPickerScreen} />
+        </Group>
+      </Navigator>
     </NavigationContainer>
   );
 }

@@ -14,8 +14,15 @@ type RoundHistoryRouteName = "RoundHistory" | "SavedSession";
 export type RootStackParamList = {
   Home: undefined;
   Setup: undefined;
+  Names: undefined;
+  RegularSettings: { label: string };
   Round: undefined;
-  Players: SessionParams;
+  Board: undefined;
+  Courts: undefined;
+  Swap: { court: number };
+  Players: undefined;
+  PlayerSettings: { playerId: string };
+  LateArrivals: undefined;
   RoundHistory: PlayerFilterParams;
   PlayerFilter: PlayerFilterParams & { returnRouteName: RoundHistoryRouteName };
   RoundDetail: RoundParams;

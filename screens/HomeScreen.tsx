@@ -1,12 +1,14 @@
 import type { ReactElement } from "react";
 
 import { EmptyHistory } from "@/components/history/EmptyHistory";
-import { SavedSessionActions } from "@/components/history/SavedSessionActions";
 import { DiscardUndoNotice } from "@/components/home/DiscardUndoNotice";
+import { LastSessionCard } from "@/components/home/LastSessionCard";
 import { ResumeBanner } from "@/components/home/ResumeBanner";
 import { BannerCard } from "@/components/ui/BannerCard";
 import { Button } from "@/components/ui/Button";
 import { ScrollScreen } from "@/components/ui/ScrollScreen";
+import { SectionHeading } from "@/components/ui/SectionHeading";
+import { useAppDispatch } from "@/hooks/useAppDispatch";
 import { useAppSelector } from "@/hooks/useAppSelector";
 import type { ScreenProps } from "@/navigation/routes";
 import {
@@ -14,17 +16,25 @@ import {
   selectIsSavingDisabled,
   selectLastSavedSession,
 } from "@/slices/selectors";
+import { DEFAULT_SETUP_INPUT, resetSetup } from "@/slices/setupSlice";
 
 export function HomeScreen({ navigation }: ScreenProps<"Home">): ReactElement {
+  const dispatch = useAppDispatch();
   const activeSession = useAppSelector(selectActiveSession);
   const lastSavedSession = useAppSelector(selectLastSavedSession);
   const isSavingDisabled = useAppSelector(selectIsSavingDisabled);
+
+  function openSetup(): void {
+    dispatch(resetSetup(DEFAULT_SETUP_INPUT));
+    navigation.navigate("Setup");
+  }
+
   const newSessionButton = (
     <Button
       variant={activeSession ? "secondary" : "primary"}
       icon="add"
       label="New session"
-      onPress={() => navigation.navigate("Setup")}
+      onPress={openSetup}
     />
   );
 
@@ -55,7 +65,15 @@ export function HomeScreen({ navigation }: ScreenProps<"Home">): ReactElement {
       ) : (
         <EmptyHistory />
       )}
-      {lastSavedSession && <SavedSessionActions session={lastSavedSession} />}
+      {lastSavedSession && (
+        <>
+          <SectionHeading title="Last session" />
+          <LastSessionCard
+            session={lastSavedSession}
+            onPress={() => navigation.navigate("SavedSession", { sessionId: lastSavedSession.id })}
+          />
+        </>
+      )}
     </ScrollScreen>
   );
 }

@@ -1,12 +1,11 @@
 import type { ReactElement } from "react";
 
-import { GenderBadge } from "@/components/players/GenderBadge";
-import { PlayerStatusChip } from "@/components/players/PlayerStatusChip";
-import { Sheet } from "@/components/sheets/Sheet";
-import { OptionGrid } from "@/components/ui/OptionGrid";
+import { createPlayerOption } from "@/components/players/playerOption";
+import { OptionSheet } from "@/components/sheets/OptionSheet";
 import { useSession } from "@/hooks/useSession";
+import { sortByLabel } from "@/lib/names/names";
+import { hasName } from "@/lib/session/players";
 import type { ScreenProps } from "@/navigation/routes";
-import { formatNameAndStatus } from "@/utils/format";
 
 export function PlayerFilterScreen({
   navigation,
@@ -17,26 +16,18 @@ export function PlayerFilterScreen({
   if (!session) {
     return null;
   }
-  const options = session.players.map((player) => ({
-    label: player.label,
-    accessibilityLabel: formatNameAndStatus(player),
-    isSelected: player.id === playerId,
-    onPress: () => navigation.popTo(returnRouteName, { sessionId, playerId: player.id }),
-    children: (
-      <>
-        {player.gender && <GenderBadge gender={player.gender} />}
-        {player.status === "left" && <PlayerStatusChip status="left" />}
-      </>
+  const options = sortByLabel(session.players).map((player) =>
+    createPlayerOption(player, player.id === playerId, () =>
+      navigation.popTo(returnRouteName, { sessionId, playerId: player.id }),
     ),
-  }));
+  );
 
   return (
-    <Sheet title="Choose a player" subtitle="See their court, partner and result in every round.">
-      <OptionGrid
-        accessibilityLabel="Players"
-        columnCount={session.mode === "mixed" ? 4 : 5}
-        options={options}
-      />
-    </Sheet>
+    <OptionSheet
+      title="Choose a player"
+      subtitle="See their court, partner and result in every round."
+      columnCount={session.players.some(hasName) ? 2 : 3}
+      options={options}
+    />
   );
 }

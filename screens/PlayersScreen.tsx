@@ -3,27 +3,34 @@ import type { ReactElement } from "react";
 import { AddPlayerButton } from "@/components/players/AddPlayerButton";
 import { PlayerRow } from "@/components/players/PlayerRow";
 import { Sheet } from "@/components/sheets/Sheet";
-import { useSession } from "@/hooks/useSession";
-import { getCourtUsage } from "@/lib/session/courtUsage";
+import { useAppSelector } from "@/hooks/useAppSelector";
+import { sortByLabel } from "@/lib/names/names";
+import { filterActivePlayers, hasName } from "@/lib/session/players";
 import type { ScreenProps } from "@/navigation/routes";
-import { selectCounters } from "@/slices/selectors";
+import { selectActiveSession, selectCounters } from "@/slices/selectors";
 import { formatRosterSize } from "@/utils/format";
 
-export function PlayersScreen({ route }: ScreenProps<"Players">): ReactElement | null {
-  const session = useSession(route.params.sessionId);
+export function PlayersScreen({ navigation }: ScreenProps<"Players">): ReactElement | null {
+  const session = useAppSelector(selectActiveSession);
   if (!session) {
     return null;
   }
-  const { players } = selectCounters(session);
+  const players = sortByLabel(selectCounters(session).players);
   return (
     <Sheet
       title="Players"
-      subtitle={`Active: ${formatRosterSize(getCourtUsage(session).queues)}`}
+      subtitle={`Active: ${formatRosterSize(session.mode, filterActivePlayers(players))}`}
       action={<AddPlayerButton session={session} />}
-      scrollToEndKey={players.length}
+      // Only a list of numbered players has its newest player at the end.
+      scrollToEndKey={players.some(hasName) ? undefined : players.length}
     >
       {players.map((player) => (
-        <PlayerRow key={player.id} player={player} />
+        <PlayerRow
+          key={player.id}
+          session={session}
+          player={player}
+          onPress={() => navigation.navigate("PlayerSettings", { playerId: player.id })}
+        />
       ))}
     </Sheet>
   );

@@ -44,7 +44,7 @@ export function RoundDetailScreen({
       <PinnedHeader>
         <RoundStatusBanner session={session} round={round} />
       </PinnedHeader>
-      <ScrollScreen footer={footer} scrollResetKey={round.id}>
+      <ScrollScreen isDense footer={footer} scrollResetKey={round.id}>
         <RoundLineup session={session} round={round} />
         {round === currentRound && <RemoveRoundButton round={round} />}
       </ScrollScreen>

@@ -1,7 +1,6 @@
 import type { ReactElement } from "react";
 
-import { Sheet } from "@/components/sheets/Sheet";
-import { OptionGrid } from "@/components/ui/OptionGrid";
+import { OptionSheet } from "@/components/sheets/OptionSheet";
 import { useSession } from "@/hooks/useSession";
 import type { ScreenProps } from "@/navigation/routes";
 import { formatCount } from "@/utils/format";
@@ -23,11 +22,11 @@ export function RoundPickerScreen({
   }));
 
   return (
-    <Sheet
+    <OptionSheet
       title="Jump to round"
       subtitle={`${formatCount(options.length, "round")} in this session`}
-    >
-      <OptionGrid accessibilityLabel="Rounds" columnCount={5} options={options} />
-    </Sheet>
+      columnCount={5}
+      options={options}
+    />
   );
 }

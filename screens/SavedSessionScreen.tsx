@@ -1,5 +1,6 @@
 import capitalize from "lodash/capitalize";
 import { useState, type ReactElement } from "react";
+import { View } from "react-native";
 
 import { SavedSessionActions } from "@/components/history/SavedSessionActions";
 import { RoundHistory } from "@/components/roundHistory/RoundHistory";
@@ -15,25 +16,34 @@ import { formatSessionSize, MODE_NAMES } from "@/utils/format";
 
 const TABS = ["rounds", "stats"] as const;
 
-export function SavedSessionScreen({ route }: ScreenProps<"SavedSession">): ReactElement | null {
+export function SavedSessionScreen({
+  navigation,
+  route,
+}: ScreenProps<"SavedSession">): ReactElement | null {
   const session = useSession(route.params.sessionId);
   const [tab, setTab] = useState<(typeof TABS)[number]>("rounds");
   const { formatDateTime } = useTimeFormat();
+
+  function openPlayerRounds(playerId: string): void {
+    navigation.setParams({ playerId });
+    setTab("rounds");
+  }
+
   if (!session) {
     return null;
   }
   return (
     <>
       <PinnedHeader>
-        <AppText role="heading" variant="heading">
-          {formatDateTime(session.createdAt)}
-        </AppText>
-        <AppText
-          variant="caption"
-          tone="neutral"
-        >{`${MODE_NAMES[session.mode]} · ${formatSessionSize(session)}`}</AppText>
-      </PinnedHeader>
-      <PinnedHeader>
+        <View>
+          <AppText role="heading" variant="heading">
+            {formatDateTime(session.createdAt)}
+          </AppText>
+          <AppText
+            variant="caption"
+            tone="neutral"
+          >{`${MODE_NAMES[session.mode]} · ${formatSessionSize(session)}`}</AppText>
+        </View>
         <SegmentedControl
           accessibilityLabel="View"
           values={TABS}
@@ -45,7 +55,7 @@ export function SavedSessionScreen({ route }: ScreenProps<"SavedSession">): Reac
       {tab === "rounds" ? (
         <RoundHistory session={session} route={route} />
       ) : (
-        <StatsOverview session={session} />
+        <StatsOverview session={session} onPlayerPress={openPlayerRounds} />
       )}
       <PinnedFooter>
         <SavedSessionActions session={session} />

@@ -1,5 +1,6 @@
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 
+import { NamesRow } from "@/components/setup/NamesRow";
 import { PlayerCountFields } from "@/components/setup/PlayerCountFields";
 import { SetupSummary } from "@/components/setup/SetupSummary";
 import { StartButton } from "@/components/setup/StartButton";
@@ -8,19 +9,17 @@ import { ScrollScreen } from "@/components/ui/ScrollScreen";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { Stepper } from "@/components/ui/Stepper";
 import { MAX_COURT_COUNT, MIN_COURT_COUNT } from "@/constants/limits";
+import { useAppDispatch } from "@/hooks/useAppDispatch";
+import { useAppSelector } from "@/hooks/useAppSelector";
 import { MODES } from "@/lib/pairing/types";
-import { resolveSetup, type SessionSetup, type SetupInput } from "@/lib/session/setup";
+import type { ScreenProps } from "@/navigation/routes";
+import { selectSetup } from "@/slices/selectors";
+import { setCourtCount, setMode } from "@/slices/setupSlice";
 import { MODE_NAMES } from "@/utils/format";
 
-export function SetupScreen(): ReactElement {
-  const [input, setInput] = useState<SetupInput>({ mode: "doubles", courtCount: 2 });
-  const setup = resolveSetup(input);
-
-  function updateInput(changes: Partial<SessionSetup>): void {
-    // Any other change can alter the player count, so it restores the equal gender split.
-    setInput({ ...input, menCount: undefined, ...changes });
-  }
-
+export function SetupScreen({ navigation }: ScreenProps<"Setup">): ReactElement {
+  const dispatch = useAppDispatch();
+  const setup = useAppSelector(selectSetup);
   return (
     <ScrollScreen footer={<StartButton setup={setup} />}>
       <SegmentedControl
@@ -28,7 +27,7 @@ export function SetupScreen(): ReactElement {
         values={MODES}
         selectedValue={setup.mode}
         getLabel={(mode) => MODE_NAMES[mode]}
-        onChange={(mode) => updateInput({ mode })}
+        onChange={(mode) => dispatch(setMode(mode))}
       />
       <Card>
         <Stepper
@@ -36,10 +35,11 @@ export function SetupScreen(): ReactElement {
           value={setup.courtCount}
           min={MIN_COURT_COUNT}
           max={MAX_COURT_COUNT}
-          onChange={(courtCount) => updateInput({ courtCount })}
+          onChange={(courtCount) => dispatch(setCourtCount(courtCount))}
         />
       </Card>
-      <PlayerCountFields setup={setup} onChange={updateInput} />
+      <PlayerCountFields setup={setup} />
+      <NamesRow setup={setup} onPress={() => navigation.navigate("Names")} />
       <SetupSummary setup={setup} />
     </ScrollScreen>
   );

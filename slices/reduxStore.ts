@@ -8,15 +8,20 @@ import {
 } from "@reduxjs/toolkit";
 
 import type { Session } from "@/lib/session/schema";
+import type { SetupInput } from "@/lib/session/setup";
 
 import { discardSlice } from "./discardSlice";
+import { roundEditSlice, type RoundEditState } from "./roundEditSlice";
 import { sessionSlice } from "./sessionSlice";
 import type { SessionState } from "./sessionState";
+import { setupSlice } from "./setupSlice";
 import { storageSlice, type StorageState } from "./storageSlice";
 
 export interface RootState {
   session: SessionState;
   discardedSession: Session | null;
+  roundEdits: RoundEditState;
+  setup: SetupInput;
   storage: StorageState;
 }
 
@@ -39,6 +44,8 @@ export function createReduxStore(
     reducer: {
       session: sessionReducer,
       discardedSession: discardSlice.reducer,
+      roundEdits: roundEditSlice.reducer,
+      setup: setupSlice.reducer,
       storage: storageSlice.reducer,
     },
     middleware: (getDefaultMiddleware) =>

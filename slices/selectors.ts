@@ -2,8 +2,10 @@ import { createSelector, lruMemoize } from "@reduxjs/toolkit";
 
 import { hasCapacityForNewSession } from "@/lib/session/capacity";
 import { deriveCounters } from "@/lib/session/counters";
-import type { Session } from "@/lib/session/schema";
+import type { Person, Session } from "@/lib/session/schema";
+import { resolveSetup } from "@/lib/session/setup";
 import { deriveStats } from "@/lib/session/stats";
+import type { SwapRecord } from "@/lib/session/substitution";
 
 import type { RootState } from "./reduxStore";
 import { listSessions } from "./sessionState";
@@ -28,6 +30,16 @@ export const selectSavedSessions = createSelector(
 
 export function selectLastSavedSession(state: RootState): Session | undefined {
   return state.session.savedSessions.at(-1);
+}
+
+export function selectRegulars(state: RootState): Person[] {
+  return state.session.regulars;
+}
+
+export const selectSetup = createSelector([(state: RootState) => state.setup], resolveSetup);
+
+export function selectLastSwap(state: RootState): SwapRecord | undefined {
+  return state.roundEdits.swaps.at(-1);
 }
 
 export const selectHasStorageCapacity = createSelector(

@@ -2,7 +2,8 @@ import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
 import type { Session } from "@/lib/session/schema";
 
-import { playerReducers } from "./playerReducers";
+import { addNamesToRegulars, playerReducers } from "./playerReducers";
+import { regularReducers } from "./regularReducers";
 import { roundReducers } from "./roundReducers";
 import { createSessionReducer, EMPTY_SESSION_STATE } from "./sessionState";
 
@@ -11,10 +12,12 @@ export const sessionSlice = createSlice({
   initialState: EMPTY_SESSION_STATE,
   reducers: {
     ...playerReducers,
+    ...regularReducers,
     ...roundReducers,
     addSession(state, { payload: session }: PayloadAction<Session>) {
       if (state.activeSession === null) {
         state.activeSession = session;
+        addNamesToRegulars(state, session.players);
       }
     },
     completeSession: createSessionReducer<{ endedAt: string }>((session, { endedAt }, state) => {
@@ -44,9 +47,22 @@ export const {
   reopenLastSession,
   deleteSavedSession,
   addPlayer,
+  removePlayer,
+  renamePlayer,
+  setPlayerGender,
   setPlayerStatus,
+  requestRest,
+  cancelRestRequest,
+  setFixedPair,
+  clearFixedPair,
+  addRegulars,
+  updateRegular,
+  removeRegular,
+  setCourts,
   addRound,
   replaceRound,
+  addSwap,
+  removeSwap,
   removeRound,
   setWinner,
 } = sessionSlice.actions;

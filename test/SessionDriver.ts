@@ -1,19 +1,27 @@
-import type { Gender, Mode } from "@/lib/pairing/types";
+import type { UnknownAction } from "@reduxjs/toolkit";
+
+import type { Gender } from "@/lib/pairing/types";
 import type { Round, Session, Side } from "@/lib/session/schema";
-import { resolveSetup } from "@/lib/session/setup";
-import { createReduxStore, type ReduxStore } from "@/slices/reduxStore";
+import { resolveSetup, type SessionSetup } from "@/lib/session/setup";
+import { createReduxStore, type AppThunk, type ReduxStore } from "@/slices/reduxStore";
 import { addPlayer, setPlayerStatus, setWinner } from "@/slices/sessionSlice";
 import { generateNextRound, regenerateRound, startSession } from "@/slices/sessionThunks";
 
 import { ROUND_DURATION_MS, type ManualClock } from "./ManualClock";
 import { createSeededDependencies, getActiveSession } from "./seededReduxStore";
 
-export interface SessionOptions {
-  mode?: Mode;
-  courtCount?: number;
-  playerCount?: number;
+export interface SessionOptions extends Partial<SessionSetup> {
   seed?: number;
   startTime?: Date;
+}
+
+/** Defaults to Doubles on one court. */
+export function createSetup({
+  mode = "doubles",
+  courtCount = 1,
+  ...options
+}: SessionOptions): SessionSetup {
+  return resolveSetup({ ...options, mode, courtCount });
 }
 
 /** Runs a session through the Redux actions, with rounds from the pairing engine. */
@@ -21,17 +29,11 @@ export class SessionDriver {
   readonly reduxStore: ReduxStore;
   private readonly clock: ManualClock;
 
-  constructor({
-    mode = "doubles",
-    courtCount = 1,
-    playerCount,
-    seed,
-    startTime,
-  }: SessionOptions = {}) {
-    const dependencies = createSeededDependencies(seed, startTime);
+  constructor(options: SessionOptions = {}) {
+    const dependencies = createSeededDependencies(options.seed, options.startTime);
     this.clock = dependencies.clock;
     this.reduxStore = createReduxStore(dependencies);
-    this.reduxStore.dispatch(startSession(resolveSetup({ mode, courtCount, playerCount })));
+    this.reduxStore.dispatch(startSession(createSetup(options)));
   }
 
   get session(): Session {
@@ -40,6 +42,11 @@ export class SessionDriver {
 
   get lastRound(): Round {
     return this.session.rounds[this.session.rounds.length - 1];
+  }
+
+  dispatchActions(...actions: (UnknownAction | AppThunk)[]): this {
+    actions.forEach((action) => this.reduxStore.dispatch(action));
+    return this;
   }
 
   generateRounds(roundCount: number): this {

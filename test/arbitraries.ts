@@ -1,23 +1,35 @@
 import * as fc from "fast-check";
 
-import { GENDERS, MODES, type Gender, type Mode } from "@/lib/pairing/types";
+import { MODES, type Mode } from "@/lib/pairing/types";
 import type { Round, Session } from "@/lib/session/schema";
 import { findSetupError, resolveSetup } from "@/lib/session/setup";
+import { parseState, serializeState } from "@/services/storedState";
+import { createReduxStore, type ReduxStore } from "@/slices/reduxStore";
+import { addSession } from "@/slices/sessionSlice";
 
+import { createSeededDependencies, getActiveSession } from "./seededReduxStore";
+import {
+  dispatchSessionAction,
+  sessionActionArbitrary,
+  type SessionAction,
+} from "./sessionActions";
 import { SessionDriver, type SessionOptions } from "./SessionDriver";
 
 export const PROPERTY_OPTIONS = { seed: 20270107, numRuns: 60 };
 
-export interface RosterAction {
-  type: "generate" | "regenerate" | "arrive" | "leave" | "rejoin";
-  /** Taken modulo the number of players to whom the action applies. */
-  playerIndex: number;
-  gender: Gender;
+interface Step extends SessionAction {
+  isFollowedByRestart: boolean;
+}
+
+/** The session before and after one action. */
+export interface Transition {
+  type: SessionAction["type"];
+  previousSession: Session;
+  session: Session;
 }
 
 /** A round and the session just after that round was generated or regenerated. */
-export interface GeneratedRound {
-  session: Session;
+export interface GeneratedRound extends Transition {
   round: Round;
 }
 
@@ -33,60 +45,59 @@ export function createSetupArbitrary(modes: readonly Mode[] = MODES) {
     .filter((setup) => findSetupError(resolveSetup(setup)) === null);
 }
 
-export const rosterActionsArbitrary: fc.Arbitrary<RosterAction[]> = fc.array(
-  fc.record({
-    type: fc.oneof(
-      fc.constant("generate"),
-      fc.constantFrom("regenerate", "arrive", "leave", "rejoin"),
-    ),
-    playerIndex: fc.nat(39),
-    gender: fc.constantFrom(...GENDERS),
-  }),
-  { maxLength: 20, size: "max" },
+export const stepsArbitrary: fc.Arbitrary<Step[]> = fc.array(
+  fc
+    .tuple(sessionActionArbitrary, fc.nat(7))
+    .map(([action, roll]) => ({ ...action, isFollowedByRestart: roll === 7 })),
+  { minLength: 10, maxLength: 40, size: "max" },
 );
 
-export function applyRosterAction(
-  driver: SessionDriver,
-  { type, playerIndex, gender }: RosterAction,
-) {
-  const { mode, players } = driver.session;
-  const leftPlayers = players.filter((player) => player.status === "left");
-  switch (type) {
-    case "generate":
-      return driver.generateRounds(1);
-    case "regenerate":
-      return driver.regenerateRound();
-    case "arrive":
-      return driver.addPlayer(mode === "mixed" ? gender : null);
-    case "leave":
-      return driver.markPlayersLeft(players[playerIndex % players.length].id);
-    case "rejoin":
-      return driver.rejoinPlayer((leftPlayers[playerIndex % leftPlayers.length] ?? players[0]).id);
+function restartReduxStore(reduxStore: ReduxStore, seed: number): ReduxStore {
+  const result = parseState(serializeState(reduxStore.getState().session));
+  if (result.status !== "valid") {
+    throw new Error(`the stored state must be valid, received ${JSON.stringify(result)}`);
   }
+  const restartedReduxStore = createReduxStore(createSeededDependencies(seed));
+  restartedReduxStore.dispatch(addSession(result.state.activeSession!));
+  return restartedReduxStore;
 }
 
-function collectGeneratedRounds(setup: SessionOptions, actions: RosterAction[]): GeneratedRound[] {
-  const driver = new SessionDriver(setup).generateRounds(1);
-  const generatedRounds = [{ session: driver.session, round: driver.lastRound }];
-  for (const action of actions) {
-    const previousRound = driver.lastRound;
-    applyRosterAction(driver, action);
-    if (driver.lastRound !== previousRound) {
-      generatedRounds.push({ session: driver.session, round: driver.lastRound });
+export function collectTransitions(setup: SessionOptions, steps: Step[]): Transition[] {
+  let { reduxStore } = new SessionDriver(setup);
+  return steps.map((step, stepIndex) => {
+    const previousSession = getActiveSession(reduxStore);
+    dispatchSessionAction(reduxStore, step);
+    const session = getActiveSession(reduxStore);
+    if (step.isFollowedByRestart) {
+      reduxStore = restartReduxStore(reduxStore, stepIndex);
     }
-  }
-  return generatedRounds;
+    return { type: step.type, previousSession, session };
+  });
 }
 
-/** Runs `assertRound` on every round of random sessions with random roster changes. */
+/** Runs `assertTransition` on every action that changes a random session. */
+export function assertForAllTransitions(
+  assertTransition: (transition: Transition) => void,
+  modes?: Mode[],
+) {
+  fc.assert(
+    fc.property(createSetupArbitrary(modes), stepsArbitrary, (setup, steps) => {
+      collectTransitions(setup, steps)
+        .filter(({ previousSession, session }) => session !== previousSession)
+        .forEach(assertTransition);
+    }),
+    PROPERTY_OPTIONS,
+  );
+}
+
+/** Runs `assertRound` on every generated or regenerated round of random sessions. */
 export function assertForAllRounds(
   assertRound: (generated: GeneratedRound) => void,
   modes?: Mode[],
 ) {
-  fc.assert(
-    fc.property(createSetupArbitrary(modes), rosterActionsArbitrary, (setup, actions) => {
-      collectGeneratedRounds(setup, actions).forEach(assertRound);
-    }),
-    PROPERTY_OPTIONS,
-  );
+  assertForAllTransitions((transition) => {
+    if (transition.type === "generate" || transition.type === "regenerate") {
+      assertRound({ ...transition, round: transition.session.rounds.at(-1)! });
+    }
+  }, modes);
 }

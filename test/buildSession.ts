@@ -4,11 +4,11 @@ import times from "lodash/times";
 import type { Matchup } from "@/lib/pairing/types";
 import { convertLineupToRound } from "@/lib/session/lineups";
 import type { Session, Side } from "@/lib/session/schema";
-import { createSession, resolveSetup } from "@/lib/session/setup";
+import { createSession } from "@/lib/session/setup";
 
 import { ROUND_DURATION_MS } from "./ManualClock";
 import { createSeededDependencies } from "./seededReduxStore";
-import type { SessionOptions } from "./SessionDriver";
+import { createSetup, type SessionOptions } from "./SessionDriver";
 
 export interface RoundDefinition {
   /** Each is "P1 P2 vs P3 P4", with "beat" or "lost to" in place of "vs" for a result. */
@@ -33,17 +33,17 @@ export interface SessionDefinition extends SessionOptions {
   leftIds?: string[];
 }
 
-/** Builds an active session with explicit rounds. */
+/** Builds an active session with explicit rounds, in which "P3" is the third player. */
 export function buildSession(definition: SessionDefinition = {}): Session {
-  const { mode = "doubles", courtCount = 1, playerCount, rounds = [], leftIds = [] } = definition;
-  const { createUuid, getCurrentTime, clock } = createSeededDependencies(
-    definition.seed,
-    definition.startTime,
+  const { rounds = [], leftIds = [], seed, startTime } = definition;
+  const { createUuid, getCurrentTime, clock } = createSeededDependencies(seed, startTime);
+  const session = createSession(
+    createSetup(definition),
+    createUuid(),
+    getCurrentTime().toISOString(),
   );
-  const setup = resolveSetup({ mode, courtCount, playerCount });
-  const session = createSession(setup, createUuid(), getCurrentTime().toISOString());
 
-  session.rounds = rounds.map(({ matches, resting }, roundIndex) => {
+  for (const { matches, resting } of rounds) {
     const lineup = {
       matchups: matches.map((match, courtIndex) => ({
         ...parseMatch(match),
@@ -52,16 +52,15 @@ export function buildSession(definition: SessionDefinition = {}): Session {
       restingIndexes: parseLabels(resting),
     };
     const round = convertLineupToRound(
-      session.players,
+      session,
       lineup,
-      roundIndex + 1,
       clock.advanceTime(ROUND_DURATION_MS).toISOString(),
     );
     lineup.matchups.forEach(({ winner }, courtIndex) => {
       round.matches[courtIndex].winner = winner;
     });
-    return round;
-  });
+    session.rounds.push(round);
+  }
   for (const player of session.players) {
     player.status = leftIds.includes(player.id) ? "left" : "active";
   }

@@ -1,7 +1,7 @@
 import { act, render, screen } from "@testing-library/react-native";
 
 import { App } from "@/App";
-import type { Session } from "@/lib/session/schema";
+import type { Person, Session } from "@/lib/session/schema";
 
 import { FakeDialog } from "./FakeDialog";
 import { createSeededDependencies } from "./seededReduxStore";
@@ -50,4 +50,8 @@ export function restartApp(device: TestDevice) {
 
 export function readStoredSessions({ store }: TestDevice): Session[] {
   return store.value === null ? [] : JSON.parse(store.value).sessions;
+}
+
+export function readStoredRegulars({ store }: TestDevice): Person[] {
+  return JSON.parse(store.value ?? "").regulars;
 }

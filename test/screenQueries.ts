@@ -32,3 +32,7 @@ export function listNotices(): string[] {
 export function listTexts(pattern: RegExp): string[] {
   return screen.queryAllByText(pattern).map((text) => String(text.props.children).trimEnd());
 }
+
+export function listCheckboxLabels(checked?: boolean): string[] {
+  return screen.queryAllByRole("checkbox", { checked }).map((box) => box.props.accessibilityLabel);
+}

@@ -1,5 +1,7 @@
 import { format } from "node:util";
 
+import { Dimensions } from "react-native";
+
 import { DEFAULT_START_TIME } from "./ManualClock";
 
 jest.mock(
@@ -14,6 +16,7 @@ jest.mock("@react-native-async-storage/async-storage", () =>
 let consoleMessages: string[] = [];
 
 beforeEach(() => {
+  Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
   jest.useFakeTimers({ now: DEFAULT_START_TIME, doNotFake: ["setImmediate", "nextTick"] });
   consoleMessages = [];
   for (const method of ["warn", "error"] as const) {

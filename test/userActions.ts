@@ -48,6 +48,26 @@ export async function selectOption(name: Name) {
   await pressElement(screen.getByRole("radio", { name }));
 }
 
+export async function toggleCheckboxes(...names: Name[]) {
+  for (const name of names) {
+    await pressElement(screen.getByRole("checkbox", { name }));
+  }
+}
+
+export async function typeText(fieldLabel: string, text: string) {
+  await act(async () => fireEvent.changeText(screen.getByLabelText(fieldLabel), text));
+}
+
+/** Types `text` and presses the return key. */
+export async function submitText(fieldLabel: string, text: string) {
+  await typeText(fieldLabel, text);
+  await act(async () => fireEvent(screen.getByLabelText(fieldLabel), "submitEditing"));
+}
+
+export async function openPlayerSettings(label: string) {
+  await pressButtons("Players", new RegExp(`^${label}(,| \\()`));
+}
+
 export async function pressWin(court: number, side: "A" | "B") {
   await pressElement(getWinButton(court, side));
 }

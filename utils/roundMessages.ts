@@ -1,59 +1,48 @@
-// Sentences that explain a round to the organiser. `null` means that there is nothing to explain.
-import type { ConsecutiveRest } from "@/lib/session/consecutiveRests";
-import { hasAlternatingGroups, type CourtUsage } from "@/lib/session/courtUsage";
+// Sentences that explain one round to the organiser. `null` means that there is nothing to say.
+import compact from "lodash/compact";
+import groupBy from "lodash/groupBy";
+
+import type { ConsecutiveRests, RestingPlayer } from "@/lib/session/consecutiveRests";
+import { getParticipation } from "@/lib/session/participation";
+import type { Regeneration } from "@/lib/session/regeneration";
 import { countUnscoredMatches } from "@/lib/session/rounds";
 import type { Round } from "@/lib/session/schema";
 
-import {
-  formatCount,
-  formatLabels,
-  formatList,
-  formatPlayerCount,
-  formatRosterSize,
-  getPlayerNoun,
-} from "./format";
+import { formatCount, formatLabels, formatPlayerCount } from "./format";
 
-/** A court lacks at most four players. */
-const NUMBER_WORDS = ["no", "one", "two", "three", "four"];
-
-/** "7 men, 5 women: one more woman opens court 3." */
-export function formatEmptyCourtMessage({
-  courtsInUse,
-  emptyCourtCount,
-  queues,
-}: CourtUsage): string | null {
-  if (emptyCourtCount === 0) {
-    return null;
-  }
-  const roster = formatRosterSize(queues);
-  const incompleteQueues = queues.filter((queue) => queue.missingCount > 0);
-  const missingPlayers = formatList(
-    incompleteQueues.map(
-      ({ missingCount, gender }) =>
-        `${NUMBER_WORDS[missingCount]} more ${getPlayerNoun(gender, missingCount)}`,
-    ),
-  );
-  const isSingular = incompleteQueues.length === 1 && incompleteQueues[0].missingCount === 1;
-  if (courtsInUse === 0) {
-    return `${roster}: ${missingPlayers} ${isSingular ? "is" : "are"} needed for a round.`;
-  }
-  return `${roster}: ${missingPlayers} ${isSingular ? "opens" : "open"} court ${courtsInUse + 1}.`;
+/** "P5 and P6 rest twice in a row; P7 rests 3 times in a row". */
+function formatRestStreaks(players: RestingPlayer[]): string {
+  const clauses = Object.values(groupBy(players, "restStreak")).map((group) => {
+    const frequency = group[0].restStreak === 2 ? "twice" : `${group[0].restStreak} times`;
+    return `${formatLabels(group)} ${group.length === 1 ? "rests" : "rest"} ${frequency} in a row`;
+  });
+  return clauses.join("; ");
 }
 
-export function formatAlternatingGroupsMessage({ queues }: CourtUsage): string | null {
-  const genders = queues.filter(hasAlternatingGroups).map((queue) => queue.gender);
-  if (genders.length === 0) {
-    return null;
-  }
-  const halves = formatList(genders.map((gender) => `half the ${getPlayerNoun(gender, 2)}`));
-  const playerNoun = genders.length === 1 ? getPlayerNoun(genders[0]) : "of each";
-  return `Exactly ${halves} rest, so they play in two groups that never meet. One more or one fewer ${playerNoun} would mix them.`;
+/** One sentence for each cause. */
+export function formatConsecutiveRestMessages(rests: ConsecutiveRests): string[] {
+  const { forcedPlayers, swappedPlayers, playingCount } = rests;
+  const previouslyResting = formatPlayerCount(rests.previouslyRestingCount, rests.gender);
+  return compact([
+    forcedPlayers.length > 0 &&
+      `${formatRestStreaks(forcedPlayers)}: ${previouslyResting} rested last round and only ${playingCount} can play.`,
+    swappedPlayers.length > 0 && `${formatRestStreaks(swappedPlayers)} because of a swap.`,
+  ]);
 }
 
-export function formatConsecutiveRestMessage(rest: ConsecutiveRest): string {
-  const verb = rest.players.length === 1 ? "rests" : "rest";
-  const previouslyResting = formatPlayerCount(rest.previouslyRestingCount, rest.gender);
-  return `${formatLabels(rest.players)} ${verb} twice in a row: ${previouslyResting} rested last round and only ${rest.playingCount} can play.`;
+/** Where an active player is during the current round. */
+export function formatLocation(round: Round, playerId: string): string {
+  const { court, outcome } = getParticipation(round, playerId);
+  switch (outcome) {
+    case "absent":
+      return "Waiting";
+    case "rested":
+      return "Resting";
+    case "satOut":
+      return "Sitting out";
+    default:
+      return `Court ${court}`;
+  }
 }
 
 export function formatUnscoredMessage(round: Round): string | null {
@@ -62,4 +51,16 @@ export function formatUnscoredMessage(round: Round): string | null {
   return count === 0
     ? null
     : `${matches} in round ${round.number} ${count === 1 ? "has" : "have"} no result`;
+}
+
+export function formatRegenerationMessage({
+  hasWrapped,
+  extraRepeatCount,
+}: Regeneration): string | null {
+  if (hasWrapped) {
+    return "You have seen every option, so these are the first matches again.";
+  }
+  return extraRepeatCount === 0
+    ? null
+    : `These matches repeat ${formatCount(extraRepeatCount, "more partnership")} than an earlier option.`;
 }

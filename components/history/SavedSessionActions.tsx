@@ -9,11 +9,17 @@ import { useCanReopen } from "@/hooks/useCanReopen";
 import type { Session } from "@/lib/session/schema";
 import { ACTIVE_SESSION_ROUTES, type RootNavigation } from "@/navigation/routes";
 import { reopenLastSession } from "@/slices/sessionSlice";
+import { prepareToPlayAgain } from "@/slices/sessionThunks";
 
 export function SavedSessionActions({ session }: { session: Session }): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useNavigation<RootNavigation>();
   const canReopen = useCanReopen(session);
+
+  function playAgain(): void {
+    dispatch(prepareToPlayAgain(session));
+    navigation.navigate("Setup");
+  }
 
   function reopenSession(): void {
     dispatch(reopenLastSession());
@@ -22,6 +28,13 @@ export function SavedSessionActions({ session }: { session: Session }): ReactEle
 
   return (
     <Row>
+      <Button
+        variant="secondary"
+        icon="repeat"
+        label="Play again"
+        style={styles.button}
+        onPress={playAgain}
+      />
       {canReopen && (
         <Button
           variant="secondary"

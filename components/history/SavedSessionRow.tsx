@@ -1,12 +1,9 @@
-import dayjs from "dayjs";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
 
-import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
-import { Icon } from "@/components/ui/Icon";
 import { Touchable } from "@/components/ui/Touchable";
 import { RADIUS, SPACING } from "@/constants/theme";
 import { useAppDispatch } from "@/hooks/useAppDispatch";
@@ -16,6 +13,8 @@ import { useTimeFormat } from "@/hooks/useTimeFormat";
 import type { Session } from "@/lib/session/schema";
 import { deleteSavedSession } from "@/slices/sessionSlice";
 import { formatSessionSize, MODE_NAMES } from "@/utils/format";
+
+import { SessionSummary } from "./SessionSummary";
 
 /** Excludes the row's left edge from the swipe, which leaves it to the iOS back gesture. */
 const SWIPE_HIT_SLOP = { left: -40 };
@@ -72,25 +71,8 @@ export function SavedSessionRow({ session, onPress }: SavedSessionRowProps): Rea
         onAccessibilityAction={confirmDeletion}
         onPress={onPress}
       >
-        <Card isCompact style={styles.card}>
-          <View style={[styles.date, { backgroundColor: tones.accent.fill }]}>
-            <AppText variant="title" tone="accent">
-              {dayjs(session.createdAt).format("D")}
-            </AppText>
-            <AppText variant="small" tone="accent">
-              {dayjs(session.createdAt).format("MMM")}
-            </AppText>
-          </View>
-          <View style={styles.details}>
-            <AppText variant="label">{modeName}</AppText>
-            <AppText variant="caption" tone="neutral">
-              {dateTime}
-            </AppText>
-            <AppText variant="caption" tone="neutral">
-              {formatSessionSize(session)}
-            </AppText>
-          </View>
-          <Icon name="chevron-forward" color={tones.neutral.text} />
+        <Card isCompact>
+          <SessionSummary session={session} />
         </Card>
       </Touchable>
     </Swipeable>
@@ -100,8 +82,5 @@ export function SavedSessionRow({ session, onPress }: SavedSessionRowProps): Rea
 const styles = StyleSheet.create({
   // The default, "hidden", clips the card's shadow.
   swipeable: { overflow: "visible" },
-  card: { flexDirection: "row", alignItems: "center" },
-  date: { minWidth: 56, alignItems: "center", padding: SPACING.sm, borderRadius: RADIUS.sm },
-  details: { flex: 1, gap: 2, paddingLeft: SPACING.xs },
   deleteButton: { marginLeft: SPACING.sm, borderRadius: RADIUS.lg },
 });

@@ -4,7 +4,7 @@ import { BannerCard } from "@/components/ui/BannerCard";
 import { Button } from "@/components/ui/Button";
 import { filterActivePlayers } from "@/lib/session/players";
 import type { Session } from "@/lib/session/schema";
-import { formatCount, formatPlayerCount, MODE_NAMES } from "@/utils/format";
+import { formatCourtsInUse, formatPlayerCount, MODE_NAMES } from "@/utils/format";
 
 interface ResumeBannerProps {
   session: Session;
@@ -12,10 +12,10 @@ interface ResumeBannerProps {
 }
 
 export function ResumeBanner({ session, onResume }: ResumeBannerProps): ReactElement {
-  const { mode, courtNumbers, players, rounds } = session;
+  const { mode, players, rounds } = session;
   const details = [
     MODE_NAMES[mode],
-    formatCount(courtNumbers.length, "court"),
+    formatCourtsInUse(session),
     formatPlayerCount(filterActivePlayers(players).length),
   ];
   return (

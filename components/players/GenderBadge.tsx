@@ -9,8 +9,8 @@ import type { Gender } from "@/lib/pairing/types";
 import { getPlayerNoun } from "@/utils/format";
 
 const BADGES = {
-  M: { icon: "male", tone: "accent" },
-  F: { icon: "female", tone: "warning" },
+  M: { icon: "male", tone: "man" },
+  F: { icon: "female", tone: "woman" },
 } as const;
 
 export function GenderBadge({ gender }: { gender: Gender }): ReactElement {

@@ -1,36 +1,45 @@
 import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
-import { Row } from "@/components/ui/Row";
-import type { TextVariant, Tone } from "@/constants/theme";
+import { SPACING, type TextVariant, type Tone } from "@/constants/theme";
 import type { Player } from "@/lib/session/schema";
 
 import { GenderBadge } from "./GenderBadge";
 
-interface LabelStyle {
+export interface PlayerLabelOptions {
   variant?: TextVariant;
   tone?: Tone;
+  /** Marks a player who has left. Unset in a past round, in which they were present. */
+  showsStatus?: boolean;
 }
 
+/** A long name wraps and is never truncated. */
 export function PlayerLabel({
   player,
   variant = "label",
   tone,
-}: LabelStyle & { player: Player }): ReactElement {
+  showsStatus = false,
+}: PlayerLabelOptions & { player: Player }): ReactElement {
+  const hasLeft = showsStatus && player.status === "left";
   return (
-    <Row gap="xs">
-      <AppText variant={variant} tone={tone}>
-        {player.label}
-      </AppText>
-      {player.gender && <GenderBadge gender={player.gender} />}
-    </Row>
+    <View style={[styles.label, styles.wrapping]}>
+      <View style={styles.label}>
+        <AppText variant={variant} tone={hasLeft ? "neutral" : tone}>
+          {player.label}
+        </AppText>
+        {player.gender && <GenderBadge gender={player.gender} />}
+      </View>
+      {hasLeft && (
+        <AppText variant="small" tone="error">
+          Left
+        </AppText>
+      )}
+    </View>
   );
 }
 
-/** One `PlayerLabel` for each player. The parent lays them out. */
-export function PlayerLabels({
-  players,
-  ...labelStyle
-}: LabelStyle & { players: Player[] }): ReactElement[] {
-  return players.map((player) => <PlayerLabel key={player.id} player={player} {...labelStyle} />);
-}
+const styles = StyleSheet.create({
+  label: { flexShrink: 1, flexDirection: "row", alignItems: "center", columnGap: SPACING.xs },
+  wrapping: { flexWrap: "wrap" },
+});

@@ -7,11 +7,11 @@ import { useAppDispatch } from "@/hooks/useAppDispatch";
 import { useDevice } from "@/hooks/useDevice";
 import { getCourtUsage } from "@/lib/session/courtUsage";
 import { findGenerateBlocker } from "@/lib/session/generation";
-import { countUnscoredMatches, findCurrentRound } from "@/lib/session/rounds";
+import { findCurrentRound } from "@/lib/session/rounds";
 import type { Session } from "@/lib/session/schema";
 import { generateNextRound } from "@/slices/sessionThunks";
-import { formatCount } from "@/utils/format";
-import { formatEmptyCourtMessage } from "@/utils/roundMessages";
+import { formatEmptyCourtMessage } from "@/utils/courtMessages";
+import { formatUnscoredMessage } from "@/utils/roundMessages";
 
 const ROUND_LIMIT_MESSAGE = `A session holds at most ${MAX_ROUND_COUNT} rounds. End this one and start another.`;
 
@@ -22,10 +22,10 @@ export function GenerateButton({ session }: { session: Session }): ReactElement 
   const blocker = findGenerateBlocker(session);
 
   async function handlePress(): Promise<void> {
-    const unscoredCount = currentRound ? countUnscoredMatches(currentRound) : 0;
-    if (unscoredCount > 0) {
+    const unscoredMessage = currentRound && formatUnscoredMessage(currentRound);
+    if (unscoredMessage) {
       const isConfirmed = await showDialog({
-        title: `${formatCount(unscoredCount, "match has", "matches have")} no result`,
+        title: unscoredMessage,
         message: "Unscored matches count as played. You can add the results later under Rounds.",
         actions: [{ label: "Generate anyway", value: true }],
       });

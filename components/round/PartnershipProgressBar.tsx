@@ -5,7 +5,7 @@ import { AppText } from "@/components/ui/AppText";
 import { HorizontalBar } from "@/components/ui/HorizontalBar";
 import { SPACING } from "@/constants/theme";
 import { getPartnershipProgress } from "@/lib/session/partnershipProgress";
-import type { Session } from "@/lib/session/schema";
+import type { Round, Session } from "@/lib/session/schema";
 import { selectCounters } from "@/slices/selectors";
 import { formatCount } from "@/utils/format";
 
@@ -14,15 +14,18 @@ const CYCLE_MESSAGES = {
   completed: "A new partner cycle starts next round.",
 };
 
-/** Renders nothing where no team is possible, as in Singles. */
-export function PartnershipProgressBar({ session }: { session: Session }): ReactElement | null {
-  const { playedCount, possibleCount, cycleEvent } = getPartnershipProgress(
-    session.mode,
-    selectCounters(session),
-  );
-  if (possibleCount === 0) {
+export function PartnershipProgressBar({
+  session,
+  round,
+}: {
+  session: Session;
+  round: Round;
+}): ReactElement | null {
+  const progress = getPartnershipProgress(session, round, selectCounters(session));
+  if (progress === null) {
     return null;
   }
+  const { playedCount, possibleCount, cycleEvent } = progress;
   return (
     <View style={styles.container}>
       <HorizontalBar value={playedCount} maxValue={possibleCount} height={6} />
@@ -40,5 +43,5 @@ export function PartnershipProgressBar({ session }: { session: Session }): React
 }
 
 const styles = StyleSheet.create({
-  container: { gap: SPACING.xs },
+  container: { gap: SPACING.xs, paddingTop: SPACING.md },
 });

@@ -1,6 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
 
+import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { useAppDispatch } from "@/hooks/useAppDispatch";
 import { useDevice } from "@/hooks/useDevice";
@@ -28,12 +30,28 @@ export function RemoveRoundButton({ round }: { round: Round }): ReactElement {
   }
 
   return (
-    <Button
-      variant="destructive"
-      icon="trash-outline"
-      label={`Remove round ${round.number}`}
-      disabled={hasResult(round)}
-      onPress={confirmRemoval}
-    />
+    <>
+      <Button
+        variant="destructive"
+        icon="trash-outline"
+        label={`Remove round ${round.number}`}
+        disabled={hasResult(round)}
+        onPress={confirmRemoval}
+      />
+      {/* Always laid out, so that undoing a result does not shorten the content and scroll it. */}
+      <AppText
+        aria-hidden={!hasResult(round)}
+        variant="caption"
+        tone="neutral"
+        style={[styles.hint, !hasResult(round) && styles.hidden]}
+      >
+        To remove or regenerate this round, undo its results.
+      </AppText>
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  hint: { textAlign: "center" },
+  hidden: { opacity: 0 },
+});

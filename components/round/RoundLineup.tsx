@@ -1,48 +1,51 @@
+import { useNavigation } from "@react-navigation/native";
 import { useCallback, type ReactElement } from "react";
 
-import { PlayerGroups } from "@/components/players/PlayerGroups";
-import { AppText } from "@/components/ui/AppText";
-import { Notice } from "@/components/ui/Notice";
-import { SectionHeading } from "@/components/ui/SectionHeading";
+import { Grid } from "@/components/ui/Grid";
+import { SPACING } from "@/constants/theme";
 import { useAppDispatch } from "@/hooks/useAppDispatch";
-import { listConsecutiveRests } from "@/lib/session/consecutiveRests";
-import { filterPlayersById } from "@/lib/session/players";
+import { useIsTablet } from "@/hooks/useIsTablet";
+import { findCurrentRound } from "@/lib/session/rounds";
 import type { Round, Session, Side } from "@/lib/session/schema";
+import type { RootNavigation } from "@/navigation/routes";
 import { setWinner } from "@/slices/sessionSlice";
-import { formatConsecutiveRestMessage } from "@/utils/roundMessages";
 
 import { CourtCard } from "./CourtCard";
+import { RestingPlayers } from "./RestingPlayers";
 
 /** The courts and resting players of any round. Results are editable in an active session. */
 export function RoundLineup({ session, round }: { session: Session; round: Round }): ReactElement {
   const dispatch = useAppDispatch();
+  const navigation = useNavigation<RootNavigation>();
+  const isTablet = useIsTablet();
   const changeWinner = useCallback(
     (court: number, winner: Side | null) =>
       dispatch(setWinner({ sessionId: session.id, roundNumber: round.number, court, winner })),
     [dispatch, session.id, round.number],
   );
+  const openSwap = useCallback(
+    (court: number) => navigation.navigate("Swap", { court }),
+    [navigation],
+  );
 
   return (
     <>
-      {round.matches.map((match) => (
-        <CourtCard
-          key={match.court}
-          match={match}
-          players={session.players}
-          onWinnerChange={session.status === "active" ? changeWinner : undefined}
-        />
-      ))}
-      <SectionHeading title={`Resting · ${round.restingIds.length}`} />
-      {round.restingIds.length === 0 && (
-        <AppText tone="neutral">Everyone plays this round.</AppText>
-      )}
-      <PlayerGroups
-        mode={session.mode}
-        players={filterPlayersById(session.players, round.restingIds)}
-      />
-      {listConsecutiveRests(session, round).map((rest) => (
-        <Notice key={rest.gender} tone="warning" message={formatConsecutiveRestMessage(rest)} />
-      ))}
+      <Grid
+        columnCount={isTablet && round.matches.length > 1 ? 2 : 1}
+        gap={isTablet ? SPACING.md : 6}
+      >
+        {round.matches.map((match) => (
+          <CourtCard
+            key={match.court}
+            match={match}
+            players={session.players}
+            fixedPairs={round.fixedPairs}
+            onWinnerChange={session.status === "active" ? changeWinner : undefined}
+            onSwapPress={round === findCurrentRound(session) ? openSwap : undefined}
+          />
+        ))}
+      </Grid>
+      <RestingPlayers session={session} round={round} />
     </>
   );
 }

@@ -1,54 +1,57 @@
+import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { AppText } from "@/components/ui/AppText";
-import { Button } from "@/components/ui/Button";
-import { Row } from "@/components/ui/Row";
-import { SPACING } from "@/constants/theme";
-import { useAnnouncement } from "@/hooks/useAnnouncement";
-import { useAppDispatch } from "@/hooks/useAppDispatch";
-import { findRegenerateBlocker, type RegenerateBlocker } from "@/lib/session/generation";
-import type { Round, Session } from "@/lib/session/schema";
-import { regenerateRound } from "@/slices/sessionThunks";
-import { formatCount, MODE_NAMES } from "@/utils/format";
+import { Icon } from "@/components/ui/Icon";
+import { Touchable } from "@/components/ui/Touchable";
+import { RADIUS, SPACING } from "@/constants/theme";
+import { useTheme } from "@/hooks/useTheme";
+import { getCourtUsage } from "@/lib/session/courtUsage";
+import type { Session } from "@/lib/session/schema";
+import type { RootNavigation } from "@/navigation/routes";
+import { formatCourtsInUse, MODE_NAMES } from "@/utils/format";
 
-// One line is always shown, so that the first result does not move the Win buttons.
-const DEFAULT_HINT = "Tap Win for the winners. Tap again to undo.";
-const BLOCKER_HINTS: Record<RegenerateBlocker, string> = {
-  hasResult: "To regenerate, undo the results of this round.",
-  tooFewPlayers: "Too few players remain to regenerate.",
-  noAlternative: "No other fair match-up exists this round.",
-};
+/** At the default font size. With less room than this, the line wraps to a row of its own. */
+const MIN_WIDTH = 170;
 
-export function RoundSummary({ session, round }: { session: Session; round: Round }): ReactElement {
-  const dispatch = useAppDispatch();
-  const blocker = findRegenerateBlocker(session, round);
-  const courtsInUse = `${round.matches.length} of ${formatCount(session.courtNumbers.length, "court")}`;
-  useAnnouncement(`Round ${round.number} is ready`, round.createdAt);
+/** The mode, courts and resting count. A tap opens the choice of courts. */
+export function RoundSummary({ session }: { session: Session }): ReactElement {
+  const theme = useTheme();
+  const navigation = useNavigation<RootNavigation>();
+  const flexBasis = MIN_WIDTH * useWindowDimensions().fontScale;
+  const restingCount =
+    session.rounds.at(-1)?.restingIds.length ?? getCourtUsage(session).restingCount;
+  const courts = formatCourtsInUse(session);
+  const details = `${MODE_NAMES[session.mode]} · ${restingCount} resting`;
 
   return (
-    <View style={styles.summary}>
-      <Row isSpread>
-        <AppText role="heading" variant="display">{`Round ${round.number}`}</AppText>
-        <Button
-          variant="secondary"
-          icon="shuffle"
-          label="Regenerate"
-          disabled={blocker !== null}
-          onPress={() => dispatch(regenerateRound())}
-        />
-      </Row>
-      <AppText
-        variant="label"
-        tone="neutral"
-      >{`${MODE_NAMES[session.mode]} · ${courtsInUse} · ${round.restingIds.length} resting`}</AppText>
-      <AppText variant="caption" tone="neutral">
-        {blocker ? BLOCKER_HINTS[blocker] : DEFAULT_HINT}
-      </AppText>
-    </View>
+    <Touchable
+      aria-label={`${courts}, ${details}. Change courts`}
+      style={[styles.summary, { flexBasis, borderColor: theme.outline }]}
+      onPress={() => navigation.navigate("Courts")}
+    >
+      <View style={styles.text}>
+        <AppText variant="label">{courts}</AppText>
+        <AppText variant="small" tone="neutral">
+          {details}
+        </AppText>
+      </View>
+      <Icon name="chevron-down" color={theme.tones.accent.text} />
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  summary: { gap: SPACING.xs },
+  summary: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: "row",
+    alignItems: "center",
+    paddingLeft: SPACING.md,
+    paddingRight: SPACING.sm,
+    borderRadius: RADIUS.md,
+    borderWidth: 1,
+  },
+  text: { flex: 1 },
 });

@@ -2,40 +2,34 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
-import { Button } from "@/components/ui/Button";
 import { Row } from "@/components/ui/Row";
-import { SPACING } from "@/constants/theme";
+import { StackedButton } from "@/components/ui/StackedButton";
+import type { Session } from "@/lib/session/schema";
 import type { RootNavigation } from "@/navigation/routes";
 
-export function SessionLinks({ sessionId }: { sessionId: string }): ReactElement {
-  const navigation = useNavigation<RootNavigation>();
+export function SessionLinks({ session }: { session: Session }): ReactElement {
+  const { navigate } = useNavigation<RootNavigation>();
+  const sessionId = session.id;
+  const links = [
+    {
+      icon: "grid",
+      label: "Board",
+      disabled: session.rounds.length === 0,
+      onPress: () => navigate("Board"),
+    },
+    { icon: "people", label: "Players", onPress: () => navigate("Players") },
+    { icon: "list", label: "Rounds", onPress: () => navigate("RoundHistory", { sessionId }) },
+    { icon: "stats-chart", label: "Stats", onPress: () => navigate("Stats", { sessionId }) },
+  ] as const;
   return (
     <Row gap="xs">
-      <Button
-        variant="text"
-        icon="people"
-        label="Players"
-        style={styles.link}
-        onPress={() => navigation.navigate("Players", { sessionId })}
-      />
-      <Button
-        variant="text"
-        icon="list"
-        label="Rounds"
-        style={styles.link}
-        onPress={() => navigation.navigate("RoundHistory", { sessionId })}
-      />
-      <Button
-        variant="text"
-        icon="stats-chart"
-        label="Stats"
-        style={styles.link}
-        onPress={() => navigation.navigate("Stats", { sessionId })}
-      />
+      {links.map((link) => (
+        <StackedButton key={link.label} {...link} style={styles.link} />
+      ))}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  link: { flexGrow: 1, paddingHorizontal: SPACING.xs },
+  link: { flexGrow: 1 },
 });

@@ -1,32 +1,36 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
-import { PlayerLabels } from "@/components/players/PlayerLabel";
+import { TeamLabel } from "@/components/players/TeamLabel";
 import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
-import { Row } from "@/components/ui/Row";
 import { Touchable } from "@/components/ui/Touchable";
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from "@/constants/theme";
 import { useTheme } from "@/hooks/useTheme";
-import type { Player } from "@/lib/session/schema";
+import type { Team } from "@/lib/session/teams";
 import { formatLabels } from "@/utils/format";
 
+/** Fits "Win" and "Won", so that a result does not change how the names wrap. */
+const RESULT_LABEL_WIDTH = 30;
+
 interface TeamBoxProps {
-  players: Player[];
+  team: Team;
   court: number;
-  isWinner: boolean;
+  /** See `PlayerLabel`. */
+  showsStatus: boolean;
   /** Omit for a read-only match, which has no Win button. */
   onWinPress?: () => void;
 }
 
-export function TeamBox({ players, court, isWinner, onWinPress }: TeamBoxProps): ReactElement {
+export function TeamBox({ team, court, showsStatus, onWinPress }: TeamBoxProps): ReactElement {
+  const { players, isWinner, isFixedPair } = team;
   const theme = useTheme();
-  const { success, neutral } = theme.tones;
+  const width = RESULT_LABEL_WIDTH * useWindowDimensions().fontScale + 2 * SPACING.md;
   const tone = isWinner ? "success" : "accent";
   const winLabel = `${formatLabels(players)} ${players.length === 1 ? "wins" : "win"} on court ${court}`;
-  const boxColors = isWinner
-    ? { backgroundColor: success.fill, borderColor: success.text }
-    : { backgroundColor: neutral.fill, borderColor: "transparent" };
+  const buttonColors = isWinner
+    ? { borderColor: theme.tones.success.text }
+    : { borderColor: theme.outline, backgroundColor: theme.card };
   const result = (
     <>
       <Icon
@@ -41,58 +45,46 @@ export function TeamBox({ players, court, isWinner, onWinPress }: TeamBoxProps):
   );
 
   return (
-    <Row isSpread style={[styles.box, boxColors]}>
-      <View style={styles.players}>
-        <PlayerLabels players={players} variant="title" />
-      </View>
+    <View
+      style={[styles.box, { backgroundColor: theme.tones[isWinner ? "success" : "neutral"].fill }]}
+    >
+      <TeamLabel
+        players={players}
+        isFixedPair={isFixedPair}
+        showsStatus={showsStatus}
+        variant="player"
+      />
       {onWinPress ? (
         <Touchable
           isRepeatable
           aria-label={winLabel}
           aria-selected={isWinner}
           onPress={onWinPress}
-          style={[
-            styles.result,
-            !isWinner && { backgroundColor: theme.card, borderColor: theme.outline },
-          ]}
+          style={[styles.result, styles.button, buttonColors, { width }]}
         >
           {result}
         </Touchable>
       ) : (
         isWinner && (
-          <View accessible aria-label={winLabel} style={styles.result}>
+          <View accessible aria-label={winLabel} style={[styles.result, { width }]}>
             {result}
           </View>
         )
       )}
-    </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   box: {
-    flex: 1,
-    gap: 0,
-    alignItems: "stretch",
-    alignContent: "stretch",
-    padding: SPACING.xs,
-    borderRadius: RADIUS.md,
-    borderWidth: 1.5,
-  },
-  players: {
-    flexGrow: 3,
-    flexShrink: 1,
-    justifyContent: "center",
-    padding: SPACING.xs,
-    minWidth: 86,
-  },
-  result: {
     flexGrow: 1,
-    minWidth: MIN_TOUCH_SIZE,
+    flexDirection: "row",
     alignItems: "center",
-    justifyContent: "center",
+    gap: SPACING.xs,
+    minHeight: MIN_TOUCH_SIZE,
+    paddingLeft: SPACING.sm,
     borderRadius: RADIUS.sm,
-    borderWidth: 1,
-    borderColor: "transparent",
   },
+  result: { alignSelf: "stretch", alignItems: "center", justifyContent: "center" },
+  button: { borderRadius: RADIUS.sm, borderWidth: 1 },
 });

@@ -1,77 +1,84 @@
 import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { PlayerLabels } from "@/components/players/PlayerLabel";
-import { VersusLabel } from "@/components/round/VersusLabel";
+import { TeamLabel } from "@/components/players/TeamLabel";
 import { AppText } from "@/components/ui/AppText";
 import { Icon } from "@/components/ui/Icon";
-import { Row } from "@/components/ui/Row";
-import { RADIUS, SPACING } from "@/constants/theme";
+import { SPACING } from "@/constants/theme";
 import { useTheme } from "@/hooks/useTheme";
-import { getMatchOutcome, getSidePlayers, SIDES } from "@/lib/session/participation";
-import type { Match, Player } from "@/lib/session/schema";
+import { getMatchOutcome } from "@/lib/session/participation";
+import type { Match, Player, PlayerIdPair } from "@/lib/session/schema";
+import { listTeams } from "@/lib/session/teams";
 import { formatAccessibleNames } from "@/utils/format";
 
-const OUTCOME_VERBS = { won: "beat", lost: "lost to", unscored: "against" };
+import { getOutcomeChip } from "./outcomeChip";
 
-function TeamCell({ players, isWinner }: { players: Player[]; isWinner: boolean }): ReactElement {
-  const { fill, text } = useTheme().tones[isWinner ? "success" : "neutral"];
-  // Two labels with gender badges do not fit side by side.
-  const LabelContainer = players[0].gender === null ? Row : View;
-  return (
-    <View style={[styles.team, { backgroundColor: fill }]}>
-      <LabelContainer style={styles.labels}>
-        <PlayerLabels players={players} tone={isWinner ? "success" : undefined} />
-      </LabelContainer>
-      {isWinner && <Icon name="checkmark-circle" color={text} />}
-    </View>
-  );
-}
+const OUTCOME_VERBS = { won: "beat", lost: "lost to", unscored: "against" };
 
 interface MatchRowProps {
   match: Match;
   /** All players of the session. */
   players: Player[];
+  fixedPairs?: PlayerIdPair[];
+  isCurrent: boolean;
 }
 
-export const MatchRow = memo(function MatchRow({ match, players }: MatchRowProps): ReactElement {
-  const [teamA, teamB] = SIDES.map((side) => getSidePlayers(players, match, side));
-  const outcome = getMatchOutcome(match, "A");
+export const MatchRow = memo(function MatchRow({
+  match,
+  players,
+  fixedPairs,
+  isCurrent,
+}: MatchRowProps): ReactElement {
+  const { tones } = useTheme();
+  const teams = listTeams(match, players, fixedPairs);
   const title = `Court ${match.court}`;
-  const description = `${formatAccessibleNames(teamA)} ${OUTCOME_VERBS[outcome]} ${formatAccessibleNames(teamB)}`;
+  const status = match.winner === null ? getOutcomeChip("unscored", isCurrent) : null;
+  const description = teams
+    .map(
+      (team) =>
+        formatAccessibleNames(team.players, isCurrent) + (team.isFixedPair ? " (fixed pair)" : ""),
+    )
+    .join(` ${OUTCOME_VERBS[getMatchOutcome(match, "A")]} `);
 
   return (
     <View
       accessible
-      aria-label={`${title}: ${description}${outcome === "unscored" ? ", no result" : ""}`}
+      aria-label={`${title}: ${description}${status ? `, ${status.label.toLowerCase()}` : ""}`}
       style={styles.row}
     >
       <View style={styles.court}>
         <AppText variant="small" tone="neutral">
           {title}
         </AppText>
-        {outcome === "unscored" && (
-          <AppText variant="small" tone="warning">
-            No result
+        {status && (
+          <AppText variant="small" tone={status.tone}>
+            {status.label}
           </AppText>
         )}
       </View>
-      <TeamCell players={teamA} isWinner={match.winner === "A"} />
-      <VersusLabel />
-      <TeamCell players={teamB} isWinner={match.winner === "B"} />
+      <View style={styles.teams}>
+        {teams.map(({ side, isWinner, ...team }) => (
+          <View
+            key={side}
+            style={[styles.team, { backgroundColor: tones[isWinner ? "success" : "neutral"].fill }]}
+          >
+            <TeamLabel {...team} showsStatus={isCurrent} tone={isWinner ? "success" : undefined} />
+            {isWinner && <Icon name="checkmark-circle" color={tones.success.text} />}
+          </View>
+        ))}
+      </View>
     </View>
   );
 });
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row" },
-  court: { width: "21%", justifyContent: "center" },
+  court: { minWidth: "20%", justifyContent: "center", paddingRight: SPACING.xs },
+  teams: { flex: 1, gap: 1, borderRadius: SPACING.sm, overflow: "hidden" },
   team: {
-    flex: 1,
     flexDirection: "row",
     alignItems: "center",
-    padding: SPACING.sm,
-    borderRadius: RADIUS.sm,
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: SPACING.xs,
   },
-  labels: { flex: 1 },
 });

@@ -10,6 +10,7 @@ import type { PlayerStats } from "@/lib/session/stats";
 
 import { PlayerRoundRow } from "./PlayerRoundRow";
 import { PlayerTotals } from "./PlayerTotals";
+import { RoundChanges } from "./RoundChanges";
 
 interface PlayerRoundListProps {
   session: Session;
@@ -29,20 +30,23 @@ export function PlayerRoundList({
       contentContainerStyle={contentStyle}
       ListHeaderComponent={<PlayerTotals player={player} />}
       ListHeaderComponentStyle={styles.header}
-      ItemSeparatorComponent={ListSeparator}
       renderItem={({ item: round }) => (
-        <PlayerRoundRow
-          round={round}
-          isCurrent={round === findCurrentRound(session)}
-          playerId={player.id}
-          players={session.players}
-          onRoundPress={onRoundPress}
-        />
+        <>
+          <RoundChanges session={session} roundNumber={round.number} playerId={player.id} />
+          <ListSeparator />
+          <PlayerRoundRow
+            round={round}
+            isCurrent={round === findCurrentRound(session)}
+            playerId={player.id}
+            players={session.players}
+            onRoundPress={onRoundPress}
+          />
+        </>
       )}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  header: { paddingTop: SPACING.sm, paddingBottom: SPACING.lg },
+  header: { paddingTop: SPACING.sm },
 });

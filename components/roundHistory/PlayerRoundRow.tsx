@@ -3,23 +3,17 @@ import { memo, type ReactElement } from "react";
 
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
-import { Chip, type ChipProps } from "@/components/ui/Chip";
+import { Chip } from "@/components/ui/Chip";
 import { Row } from "@/components/ui/Row";
 import { Touchable } from "@/components/ui/Touchable";
-import { getParticipation, type Outcome } from "@/lib/session/participation";
-import { filterPlayersById, listPlayersInDisplayOrder } from "@/lib/session/players";
+import { isFixedPair } from "@/lib/session/fixedPairs";
+import { getParticipation } from "@/lib/session/participation";
+import { listTeamPlayers } from "@/lib/session/players";
 import type { Player, Round } from "@/lib/session/schema";
 import { formatAccessibleNames } from "@/utils/format";
 
+import { getOutcomeChip } from "./outcomeChip";
 import { PlayerListLine } from "./PlayerListLine";
-
-const OUTCOME_CHIPS: Record<Outcome, ChipProps> = {
-  won: { label: "Won", tone: "success" },
-  lost: { label: "Lost", tone: "error" },
-  unscored: { label: "No result", tone: "warning" },
-  rested: { label: "Rested", tone: "accent" },
-  absent: { label: "Away", tone: "neutral" },
-};
 
 interface PlayerRoundRowProps {
   round: Round;
@@ -38,15 +32,21 @@ export const PlayerRoundRow = memo(function PlayerRoundRow({
   onRoundPress,
 }: PlayerRoundRowProps): ReactElement {
   const { outcome, court, partnerIds, opponentIds } = getParticipation(round, playerId);
-  const partners = filterPlayersById(players, partnerIds);
-  const opponents = listPlayersInDisplayOrder(players, opponentIds);
+  const partners = listTeamPlayers(players, partnerIds);
+  const opponents = listTeamPlayers(players, opponentIds);
+  const outcomeChip = getOutcomeChip(outcome, isCurrent);
+  const details = compact([
+    court !== null && `Court ${court}`,
+    round.swappedIds?.includes(playerId) && "Swapped",
+    isFixedPair(round.fixedPairs, [playerId, ...partnerIds]) && "Fixed pair",
+  ]);
   const accessibilityLabel = compact([
     `Round ${round.number}`,
     isCurrent && "current",
-    court !== null && `court ${court}`,
+    details.join(", ").toLowerCase(),
     partners.length > 0 && `with ${formatAccessibleNames(partners)}`,
     opponents.length > 0 && `against ${formatAccessibleNames(opponents)}`,
-    OUTCOME_CHIPS[outcome].label.toLowerCase(),
+    outcomeChip.label.toLowerCase(),
   ]).join(", ");
 
   return (
@@ -55,17 +55,17 @@ export const PlayerRoundRow = memo(function PlayerRoundRow({
         <Row isSpread>
           <Row>
             <AppText variant="label">{`Round ${round.number}`}</AppText>
-            {court !== null && (
-              <AppText variant="caption" tone="neutral">{`Court ${court}`}</AppText>
-            )}
+            <AppText variant="caption" tone="neutral">
+              {details.join(" · ")}
+            </AppText>
             {isCurrent && <Chip label="Current" tone="accent" />}
           </Row>
-          <Chip {...OUTCOME_CHIPS[outcome]} />
+          <Chip {...outcomeChip} />
         </Row>
         {court !== null && (
-          <Row gap="lg">
-            <PlayerListLine title="With" players={partners} />
-            <PlayerListLine title="Against" players={opponents} />
+          <Row>
+            <PlayerListLine title="With" players={partners} showsStatus={isCurrent} />
+            <PlayerListLine title="Against" players={opponents} showsStatus={isCurrent} />
           </Row>
         )}
       </Card>

@@ -1,8 +1,6 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { PlayerLabel } from "@/components/players/PlayerLabel";
-import { PlayerStatusChip } from "@/components/players/PlayerStatusChip";
 import { RestCreditNote } from "@/components/stats/RestCreditNote";
 import { formatStatsDescription, RESULT_COLUMNS } from "@/components/stats/statColumns";
 import { AppText } from "@/components/ui/AppText";
@@ -13,10 +11,6 @@ import type { PlayerStats } from "@/lib/session/stats";
 export function PlayerTotals({ player }: { player: PlayerStats }): ReactElement {
   return (
     <Card accessible aria-label={formatStatsDescription(player, RESULT_COLUMNS)}>
-      <Row>
-        <PlayerLabel player={player} variant="title" />
-        <PlayerStatusChip status={player.status} />
-      </Row>
       <Row isSpread>
         {RESULT_COLUMNS.map(({ name, formatValue }) => (
           <View key={name}>

@@ -1,49 +1,62 @@
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
-import { Chip } from "@/components/ui/Chip";
-import { Row } from "@/components/ui/Row";
+import { AppText } from "@/components/ui/AppText";
 import { RADIUS, SPACING } from "@/constants/theme";
 import { useTheme } from "@/hooks/useTheme";
 import { isNewPartnerCycle } from "@/lib/session/counters";
-import { getRosterChanges } from "@/lib/session/rosterChanges";
-import type { Round, Session } from "@/lib/session/schema";
+import { filterChangesByPlayer, getChangesAfterRound } from "@/lib/session/roundChanges";
+import { findRound } from "@/lib/session/rounds";
+import type { Session } from "@/lib/session/schema";
 import { selectCounters } from "@/slices/selectors";
+import { formatChangeLines } from "@/utils/changeMessages";
 
-import { PlayerListLine } from "./PlayerListLine";
+interface RoundChangesProps {
+  session: Session;
+  /** The round after which the changes happened. 0 renders nothing. */
+  roundNumber: number;
+  /** Omits the changes to other players. */
+  playerId?: string;
+}
 
-/** What changed between `round` and the round before it. */
 export function RoundChanges({
   session,
-  round,
-}: {
-  session: Session;
-  round: Round;
-}): ReactElement | null {
+  roundNumber,
+  playerId,
+}: RoundChangesProps): ReactElement | null {
   const theme = useTheme();
-  const counters = selectCounters(session);
-  const { joined, rejoined, left } = getRosterChanges(session, counters, round);
-  const hasNewCycle = isNewPartnerCycle(counters, round.number);
-  if (joined.length + rejoined.length + left.length === 0 && !hasNewCycle) {
+  const round = findRound(session, roundNumber);
+  if (!round) {
+    return null;
+  }
+  const allChanges = getChangesAfterRound(session, round);
+  const changes = playerId ? filterChangesByPlayer(allChanges, playerId) : allChanges;
+  const lines = formatChangeLines(changes, session.players, roundNumber);
+  if (isNewPartnerCycle(selectCounters(session), roundNumber + 1)) {
+    lines.push("New partner cycle");
+  }
+  if (lines.length === 0) {
     return null;
   }
   return (
-    <Row gap="lg" style={[styles.changes, { borderColor: theme.outline }]}>
-      <PlayerListLine title="Joined" players={joined} />
-      <PlayerListLine title="Rejoined" players={rejoined} />
-      <PlayerListLine title="Left" players={left} />
-      {hasNewCycle && <Chip label="New partner cycle" tone="accent" />}
-    </Row>
+    <View style={[styles.changes, { borderColor: theme.outline }]}>
+      {lines.map((line) => (
+        <AppText key={line} variant="caption" tone="neutral" style={styles.line}>
+          {line}
+        </AppText>
+      ))}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   changes: {
-    justifyContent: "center",
+    gap: SPACING.xs,
     marginTop: SPACING.md,
     padding: SPACING.sm,
     borderRadius: RADIUS.sm,
     borderWidth: 1,
     borderStyle: "dashed",
   },
+  line: { fontWeight: "700", textAlign: "center" },
 });

@@ -29,7 +29,7 @@ export const RoundHeading = memo(function RoundHeading({
   const title = `Round ${round.number}`;
   const time = useTimeFormat().formatTime(round.createdAt);
   const unscoredCount = countUnscoredMatches(round);
-  const unscoredLabel = unscoredCount > 0 ? `${unscoredCount} unscored` : null;
+  const unscoredLabel = unscoredCount > 0 && !isCurrent ? `${unscoredCount} unscored` : null;
 
   return (
     <Touchable

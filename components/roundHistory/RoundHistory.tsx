@@ -1,17 +1,23 @@
 import { useNavigation } from "@react-navigation/native";
 import { useCallback, type ReactElement } from "react";
-import { StyleSheet } from "react-native";
 
-import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { PinnedHeader } from "@/components/ui/PinnedHeader";
-import { Row } from "@/components/ui/Row";
 import type { Session } from "@/lib/session/schema";
 import type { RootNavigation, RoundHistoryRoute } from "@/navigation/routes";
 import { selectStats } from "@/slices/selectors";
 
+import { PlayerFilterBar } from "./PlayerFilterBar";
 import { PlayerRoundList } from "./PlayerRoundList";
 import { RoundList } from "./RoundList";
+
+const EMPTY_TEXT_BY_STATUS = {
+  active: { title: "No rounds yet", message: "Each round appears here once it is generated." },
+  completed: {
+    title: "No rounds were played",
+    message: "This session ended before its first round.",
+  },
+};
 
 interface RoundHistoryProps {
   session: Session;
@@ -33,41 +39,22 @@ export function RoundHistory({ session, route }: RoundHistoryProps): ReactElemen
   );
 
   if (session.rounds.length === 0) {
-    return (
-      <EmptyState
-        icon="list"
-        title="No rounds yet"
-        message="Each round appears here once it is generated."
-      />
-    );
+    return <EmptyState icon="list" {...EMPTY_TEXT_BY_STATUS[session.status]} />;
   }
   return (
     <>
       <PinnedHeader>
-        <Row>
-          <Button
-            variant="secondary"
-            icon="funnel-outline"
-            label={player ? "Change player" : "Filter by player"}
-            style={styles.filterButton}
-            onPress={() =>
-              navigation.navigate("PlayerFilter", {
-                sessionId,
-                playerId,
-                returnRouteName: route.name,
-              })
-            }
-          />
-          {player && (
-            <Button
-              variant="secondary"
-              icon="close"
-              label="All players"
-              style={styles.filterButton}
-              onPress={() => navigation.setParams({ playerId: undefined })}
-            />
-          )}
-        </Row>
+        <PlayerFilterBar
+          player={player}
+          onChoose={() =>
+            navigation.navigate("PlayerFilter", {
+              sessionId,
+              playerId,
+              returnRouteName: route.name,
+            })
+          }
+          onClear={() => navigation.setParams({ playerId: undefined })}
+        />
       </PinnedHeader>
       {player ? (
         <PlayerRoundList
@@ -82,7 +69,3 @@ export function RoundHistory({ session, route }: RoundHistoryProps): ReactElemen
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  filterButton: { flexGrow: 1 },
-});

@@ -31,6 +31,7 @@ export function RoundList({ session, onRoundPress }: RoundListProps): ReactEleme
       stickySectionHeadersEnabled={Platform.OS === "ios"}
       initialNumToRender={INITIAL_CELL_COUNT}
       contentContainerStyle={contentStyle}
+      ListHeaderComponent={<RoundChanges session={session} roundNumber={session.rounds.length} />}
       renderSectionHeader={({ section: { round } }) => (
         <RoundHeading
           round={round}
@@ -39,10 +40,15 @@ export function RoundList({ session, onRoundPress }: RoundListProps): ReactEleme
         />
       )}
       renderItem={({ item }) => (
-        <RoundCard round={item} players={session.players} onRoundPress={onRoundPress} />
+        <RoundCard
+          round={item}
+          isCurrent={item === currentRound}
+          players={session.players}
+          onRoundPress={onRoundPress}
+        />
       )}
       renderSectionFooter={({ section: { round } }) => (
-        <RoundChanges session={session} round={round} />
+        <RoundChanges session={session} roundNumber={round.number - 1} />
       )}
     />
   );

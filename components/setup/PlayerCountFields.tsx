@@ -4,26 +4,39 @@ import { Card } from "@/components/ui/Card";
 import { Notice } from "@/components/ui/Notice";
 import { Stepper } from "@/components/ui/Stepper";
 import { MAX_PLAYER_COUNT, MIN_PLAYER_COUNT } from "@/constants/limits";
+import { useAppDispatch } from "@/hooks/useAppDispatch";
 import { getPlayersPerMatch } from "@/lib/pairing/courts";
-import { findSetupError, type SessionSetup } from "@/lib/session/setup";
+import type { Gender } from "@/lib/pairing/types";
+import { countByGender, countWomen, findSetupError, type SessionSetup } from "@/lib/session/setup";
+import { setGenderCount, setPlayerCount } from "@/slices/setupSlice";
 import { MODE_NAMES } from "@/utils/format";
 
-interface PlayerCountFieldsProps {
-  setup: SessionSetup;
-  onChange: (changes: Partial<SessionSetup>) => void;
-}
-
-export function PlayerCountFields({ setup, onChange }: PlayerCountFieldsProps): ReactElement {
-  const { mode, playerCount, menCount } = setup;
+export function PlayerCountFields({ setup }: { setup: SessionSetup }): ReactElement {
+  const dispatch = useAppDispatch();
+  const { mode, playerCount, menCount, namedPlayers } = setup;
   const error = findSetupError(setup);
+
+  function renderGenderStepper(label: string, gender: Gender, value: number): ReactElement {
+    const otherCount = playerCount - value;
+    return (
+      <Stepper
+        label={label}
+        value={value}
+        min={Math.max(countByGender(namedPlayers, gender), MIN_PLAYER_COUNT - otherCount)}
+        max={MAX_PLAYER_COUNT - otherCount}
+        onChange={(count) => dispatch(setGenderCount({ gender, count }))}
+      />
+    );
+  }
+
   return (
     <Card>
       <Stepper
         label="Players"
         value={playerCount}
-        min={MIN_PLAYER_COUNT}
+        min={Math.max(MIN_PLAYER_COUNT, namedPlayers.length)}
         max={MAX_PLAYER_COUNT}
-        onChange={(count) => onChange({ playerCount: count })}
+        onChange={(count) => dispatch(setPlayerCount(count))}
       />
       {error === "tooFewPlayers" && (
         <Notice
@@ -36,20 +49,8 @@ export function PlayerCountFields({ setup, onChange }: PlayerCountFieldsProps): 
       )}
       {mode === "mixed" && (
         <>
-          <Stepper
-            label="Men"
-            value={menCount}
-            min={0}
-            max={playerCount}
-            onChange={(count) => onChange({ menCount: count })}
-          />
-          <Stepper
-            label="Women"
-            value={playerCount - menCount}
-            min={0}
-            max={playerCount}
-            onChange={(count) => onChange({ menCount: playerCount - count })}
-          />
+          {renderGenderStepper("Men", "M", menCount)}
+          {renderGenderStepper("Women", "F", countWomen(setup))}
         </>
       )}
       {error === "unequalGenderCounts" && (

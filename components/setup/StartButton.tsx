@@ -7,7 +7,7 @@ import { useAppDispatch } from "@/hooks/useAppDispatch";
 import { useAppSelector } from "@/hooks/useAppSelector";
 import { useEndSessionDialog } from "@/hooks/useEndSessionDialog";
 import { findSetupError, type SessionSetup } from "@/lib/session/setup";
-import type { RootNavigation } from "@/navigation/routes";
+import { ACTIVE_SESSION_ROUTES, type RootNavigation } from "@/navigation/routes";
 import { selectHasActiveSession, selectHasStorageCapacity } from "@/slices/selectors";
 import { startSession } from "@/slices/sessionThunks";
 
@@ -23,7 +23,7 @@ export function StartButton({ setup }: { setup: SessionSetup }): ReactElement {
       return;
     }
     dispatch(startSession(setup));
-    navigation.replace("Round");
+    navigation.reset({ routes: ACTIVE_SESSION_ROUTES });
   }
 
   return (

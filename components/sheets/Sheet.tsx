@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { useRef, type ReactElement, type ReactNode } from "react";
+import { useEffect, useRef, type ReactElement, type ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 
 import { StorageNotice } from "@/components/storage/StorageNotice";
@@ -16,6 +16,8 @@ interface SheetProps {
   action?: ReactNode;
   /** When this value changes, the list scrolls to its end to show the added content. */
   scrollToEndKey?: number;
+  /** The list scrolls to this position whenever it changes. */
+  scrollOffset?: number;
   children: ReactNode;
 }
 
@@ -28,6 +30,7 @@ export function Sheet({
   subtitle,
   action,
   scrollToEndKey,
+  scrollOffset = 0,
   children,
 }: SheetProps): ReactElement {
   const theme = useTheme();
@@ -36,8 +39,12 @@ export function Sheet({
   const scrollViewRef = useRef<ScrollView>(null);
   const handledKeyRef = useRef(scrollToEndKey);
 
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({ y: scrollOffset, animated: false });
+  }, [scrollOffset]);
+
   function handleContentSizeChange(): void {
-    if (handledKeyRef.current !== scrollToEndKey) {
+    if (scrollToEndKey !== undefined && handledKeyRef.current !== scrollToEndKey) {
       handledKeyRef.current = scrollToEndKey;
       scrollViewRef.current?.scrollToEnd();
     }

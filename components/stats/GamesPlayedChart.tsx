@@ -6,10 +6,13 @@ import { PlayerLabel } from "@/components/players/PlayerLabel";
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
 import { HorizontalBar } from "@/components/ui/HorizontalBar";
+import { SPACING } from "@/constants/theme";
 import type { PlayerCounters } from "@/lib/session/counters";
+import { hasName } from "@/lib/session/players";
 import { formatCount, formatLabels } from "@/utils/format";
 
 const LABEL_WIDTH = 72;
+const NAME_WIDTH = "48%";
 const VALUE_WIDTH = 36;
 
 function formatChartDescription(players: PlayerCounters[]): string {
@@ -23,11 +26,12 @@ function formatChartDescription(players: PlayerCounters[]): string {
 export function GamesPlayedChart({ players }: { players: PlayerCounters[] }): ReactElement {
   const { fontScale } = useWindowDimensions();
   const maxPlayed = Math.max(...players.map((player) => player.played));
+  const labelWidth = players.some(hasName) ? NAME_WIDTH : LABEL_WIDTH * fontScale;
   return (
     <Card accessible role="img" aria-label={formatChartDescription(players)}>
       {players.map((player) => (
         <View key={player.id} style={styles.row}>
-          <View style={{ width: LABEL_WIDTH * fontScale }}>
+          <View style={[styles.label, { width: labelWidth }]}>
             <PlayerLabel player={player} />
           </View>
           <View style={styles.bar}>
@@ -44,6 +48,7 @@ export function GamesPlayedChart({ players }: { players: PlayerCounters[] }): Re
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center" },
+  label: { paddingRight: SPACING.xs },
   bar: { flex: 1 },
   value: { textAlign: "right" },
 });

@@ -1,14 +1,15 @@
 import type { ReactElement } from "react";
 
 import { AppText } from "@/components/ui/AppText";
+import { sortByLabel } from "@/lib/names/names";
 import type { PlayerCounters } from "@/lib/session/counters";
-import { formatList } from "@/utils/format";
+import { formatList, formatName } from "@/utils/format";
 
 /** The footnote for rest counts marked with an asterisk. */
 export function RestCreditNote({ players }: { players: PlayerCounters[] }): ReactElement | null {
-  const credits = players
+  const credits = sortByLabel(players)
     .filter((player) => player.restedOffset > 0)
-    .map((player) => `${player.restedOffset} for ${player.label}`);
+    .map((player) => `${player.restedOffset} for ${formatName(player)}`);
   if (credits.length === 0) {
     return null;
   }

@@ -1,68 +1,47 @@
-import { Fragment, type ReactElement, type ReactNode } from "react";
-import { ScrollView, StyleSheet, useWindowDimensions, View, type ViewProps } from "react-native";
+import sumBy from "lodash/sumBy";
+import { Fragment, type ReactElement } from "react";
+import { ScrollView, StyleSheet, useWindowDimensions } from "react-native";
 
 import { PlayerLabel } from "@/components/players/PlayerLabel";
 import { AppText } from "@/components/ui/AppText";
 import { Card } from "@/components/ui/Card";
+import { Touchable } from "@/components/ui/Touchable";
 import { SPACING } from "@/constants/theme";
+import { useIsTablet } from "@/hooks/useIsTablet";
 import { useTheme } from "@/hooks/useTheme";
 import type { Mode } from "@/lib/pairing/types";
+import { hasName } from "@/lib/session/players";
 import type { PlayerStats } from "@/lib/session/stats";
 
+import { RankBadge } from "./RankBadge";
 import { RestCreditNote } from "./RestCreditNote";
-import { formatStatsDescription, getTableColumns, type StatColumn } from "./statColumns";
+import { formatStatsDescription, getTableColumns } from "./statColumns";
+import { PLAYER_COLUMN_WIDTH, StatsRow } from "./StatsRow";
 
-const PLAYER_COLUMN_WIDTH = 72;
 /** The header repeats, so that no row of a long table is far from one. */
-const ROWS_PER_HEADER = 14;
+const ROWS_PER_HEADER = 10;
 
-interface TableRowProps extends ViewProps {
-  columns: StatColumn[];
-  renderCell: (column: StatColumn) => ReactNode;
-}
-
-/** `children` fill the player column. */
-function TableRow({ columns, renderCell, children, style, ...props }: TableRowProps): ReactElement {
-  const { fontScale } = useWindowDimensions();
-  return (
-    <View {...props} style={[styles.row, style]}>
-      <View style={{ width: PLAYER_COLUMN_WIDTH * fontScale }}>{children}</View>
-      {columns.map((column) => (
-        <View key={column.name} style={[styles.cell, { width: column.minWidth * fontScale }]}>
-          {renderCell(column)}
-        </View>
-      ))}
-    </View>
-  );
-}
-
-export function StatsTable({
-  mode,
-  players,
-}: {
+interface StatsTableProps {
   mode: Mode;
+  /** In rank order. */
   players: PlayerStats[];
-}): ReactElement {
-  const theme = useTheme();
+  onPlayerPress: (playerId: string) => void;
+}
+
+export function StatsTable({ mode, players, onPlayerPress }: StatsTableProps): ReactElement {
+  const { tones } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const isStacked = !useIsTablet() && players.some(hasName);
+  const isRanked = players.some((player) => player.rank !== null);
   const columns = getTableColumns(mode);
+  const columnsWidth = sumBy(columns, "minWidth") + (isStacked ? 0 : PLAYER_COLUMN_WIDTH);
   const legend = columns
     .map(({ abbreviation, name }) => `${abbreviation}:\u00a0${name.toLowerCase()}`)
     .join(" · ");
-  const headerRow = (
-    <TableRow
-      aria-hidden
-      columns={columns}
-      renderCell={({ abbreviation }) => (
-        <AppText variant="small" tone="accent">
-          {abbreviation}
-        </AppText>
-      )}
-      style={{ backgroundColor: theme.tones.accent.fill }}
-    >
-      <AppText variant="small" tone="accent">
-        Player
-      </AppText>
-    </TableRow>
+  const renderHeaderCell = (title: string): ReactElement => (
+    <AppText aria-hidden variant="small" tone="accent">
+      {title}
+    </AppText>
   );
 
   return (
@@ -75,27 +54,40 @@ export function StatsTable({
         horizontal
         bounces={false}
         style={styles.scrollView}
-        contentContainerStyle={styles.table}
+        contentContainerStyle={[styles.table, { width: columnsWidth * fontScale + 2 * SPACING.sm }]}
       >
-        {players.map((player, rowIndex) => (
-          <Fragment key={player.id}>
-            {rowIndex % ROWS_PER_HEADER === 0 && headerRow}
-            <TableRow
-              accessible
-              aria-label={formatStatsDescription(player, columns)}
-              columns={columns}
-              renderCell={({ formatValue }) => <AppText>{formatValue(player)}</AppText>}
-              style={rowIndex % 2 === 1 && { backgroundColor: theme.tones.neutral.fill }}
-            >
-              <PlayerLabel player={player} />
-              {player.status === "left" && (
-                <AppText variant="small" tone="neutral">
-                  Left
-                </AppText>
+        {players.map((player, rowIndex) => {
+          const stripeColor = rowIndex % 2 === 1 ? tones.neutral.fill : undefined;
+          return (
+            <Fragment key={player.id}>
+              {rowIndex % ROWS_PER_HEADER === 0 && (
+                <StatsRow
+                  columns={columns}
+                  isStacked={isStacked}
+                  backgroundColor={tones.accent.fill}
+                  renderCell={({ abbreviation }) => renderHeaderCell(abbreviation)}
+                >
+                  {!isStacked && renderHeaderCell("Player")}
+                </StatsRow>
               )}
-            </TableRow>
-          </Fragment>
-        ))}
+              <Touchable
+                aria-label={formatStatsDescription(player, columns)}
+                accessibilityHint="Opens this player's rounds"
+                onPress={() => onPlayerPress(player.id)}
+              >
+                <StatsRow
+                  columns={columns}
+                  isStacked={isStacked}
+                  backgroundColor={player.rank === 1 ? tones.success.fill : stripeColor}
+                  renderCell={({ formatValue }) => <AppText>{formatValue(player)}</AppText>}
+                >
+                  {isRanked && <RankBadge rank={player.rank} />}
+                  <PlayerLabel showsStatus player={player} />
+                </StatsRow>
+              </Touchable>
+            </Fragment>
+          );
+        })}
       </ScrollView>
       <RestCreditNote players={players} />
     </Card>
@@ -104,12 +96,5 @@ export function StatsTable({
 
 const styles = StyleSheet.create({
   scrollView: { marginHorizontal: -SPACING.sm },
-  table: { flexGrow: 1, flexDirection: "column" },
-  row: {
-    flexDirection: "row",
-    alignItems: "center",
-    padding: SPACING.sm,
-    borderRadius: SPACING.sm,
-  },
-  cell: { flexGrow: 1, alignItems: "flex-end" },
+  table: { flexGrow: 1, flexDirection: "column", gap: 2 },
 });

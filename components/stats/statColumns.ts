@@ -13,20 +13,20 @@ export interface StatColumn {
 }
 
 export const RESULT_COLUMNS: StatColumn[] = [
-  { name: "Played", abbreviation: "P", minWidth: 28, formatValue: ({ played }) => played },
+  { name: "Played", abbreviation: "P", minWidth: 27, formatValue: ({ played }) => played },
   {
     name: "Rested",
     abbreviation: "R",
-    minWidth: 34,
+    minWidth: 31,
     formatValue: ({ rested, restedOffset }) => (restedOffset > 0 ? `${rested}*` : rested),
     formatSpokenValue: formatRestCount,
   },
-  { name: "Wins", abbreviation: "W", minWidth: 28, formatValue: ({ wins }) => wins },
-  { name: "Losses", abbreviation: "L", minWidth: 28, formatValue: ({ losses }) => losses },
+  { name: "Wins", abbreviation: "W", minWidth: 27, formatValue: ({ wins }) => wins },
+  { name: "Losses", abbreviation: "L", minWidth: 27, formatValue: ({ losses }) => losses },
   {
     name: "Win %",
     abbreviation: "%",
-    minWidth: 46,
+    minWidth: 42,
     formatValue: ({ winRate }) => formatWinRate(winRate),
   },
 ];
@@ -34,14 +34,14 @@ export const RESULT_COLUMNS: StatColumn[] = [
 const PARTNERS_COLUMN: StatColumn = {
   name: "Different partners",
   abbreviation: "Ptn",
-  minWidth: 32,
+  minWidth: 29,
   formatValue: ({ distinctPartnerCount }) => distinctPartnerCount,
 };
 
 const OPPONENTS_COLUMN: StatColumn = {
   name: "Different opponents",
   abbreviation: "Opp",
-  minWidth: 32,
+  minWidth: 29,
   formatValue: ({ distinctOpponentCount }) => distinctOpponentCount,
 };
 
@@ -57,5 +57,6 @@ export function formatStatsDescription(player: PlayerStats, columns: StatColumn[
     ({ name, formatValue, formatSpokenValue = formatValue }) =>
       `${name.toLowerCase()} ${formatSpokenValue(player)}`,
   );
-  return `${formatNameAndStatus(player)}: ${values.join(", ")}`;
+  const rank = player.rank === null ? "" : `, rank ${player.rank}`;
+  return `${formatNameAndStatus(player)}: ${values.join(", ")}${rank}`;
 }

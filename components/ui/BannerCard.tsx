@@ -1,10 +1,12 @@
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { Image, StyleSheet, View } from "react-native";
 import { Defs, LinearGradient, Rect, Stop, Svg, Circle } from "react-native-svg";
 
 import { BANNER_COLORS, RADIUS, SPACING } from "@/constants/theme";
 
 import { AppText } from "./AppText";
+
+const MOTIF_SIZE = 96;
 
 interface BannerCardProps {
   caption: string;
@@ -33,14 +35,17 @@ export function BannerCard({
         <Circle cx="92%" cy="4%" r={104} fill={BANNER_COLORS.largeCircle} />
         <Circle cx="6%" cy="100%" r={88} fill={BANNER_COLORS.smallCircle} />
       </Svg>
+      <Image aria-hidden source={require("../../assets/splash-dark.png")} style={styles.motif} />
       <View style={styles.content}>
-        <AppText variant="small" style={styles.caption}>
-          {caption}
-        </AppText>
-        <AppText role="heading" variant="display" style={styles.title}>
-          {title}
-        </AppText>
-        <AppText style={styles.description}>{description}</AppText>
+        <View style={styles.text}>
+          <AppText variant="small" style={styles.caption}>
+            {caption}
+          </AppText>
+          <AppText role="heading" variant="display" style={styles.title}>
+            {title}
+          </AppText>
+          <AppText style={styles.description}>{description}</AppText>
+        </View>
         {children}
       </View>
     </View>
@@ -49,8 +54,16 @@ export function BannerCard({
 
 const styles = StyleSheet.create({
   banner: { borderRadius: RADIUS.xl, overflow: "hidden" },
-  content: { gap: SPACING.xs, padding: SPACING.xl },
+  motif: {
+    position: "absolute",
+    top: SPACING.sm,
+    right: SPACING.sm,
+    width: MOTIF_SIZE,
+    height: MOTIF_SIZE,
+  },
+  content: { gap: SPACING.lg, padding: SPACING.xl },
+  text: { gap: SPACING.xs, marginRight: MOTIF_SIZE - SPACING.xl },
   caption: { color: BANNER_COLORS.secondaryText, letterSpacing: 0.8, textTransform: "uppercase" },
   title: { color: BANNER_COLORS.text },
-  description: { color: BANNER_COLORS.secondaryText, marginBottom: SPACING.lg },
+  description: { color: BANNER_COLORS.secondaryText },
 });

@@ -12,19 +12,26 @@ interface IconButtonProps {
   accessibilityLabel: string;
   onPress: () => void;
   disabled?: boolean;
+  /** Omits the outline. */
+  isPlain?: boolean;
   /** See `Touchable`. */
   isRepeatable?: boolean;
 }
 
-export function IconButton({ icon, accessibilityLabel, ...props }: IconButtonProps): ReactElement {
+export function IconButton({
+  icon,
+  accessibilityLabel,
+  isPlain = false,
+  ...props
+}: IconButtonProps): ReactElement {
   const theme = useTheme();
   return (
     <Touchable
       {...props}
       aria-label={accessibilityLabel}
-      style={[styles.button, { borderColor: theme.outline }]}
+      style={[styles.button, { borderColor: isPlain ? "transparent" : theme.outline }]}
     >
-      <Icon name={icon} color={theme.text} size={22} />
+      <Icon name={icon} color={isPlain ? theme.tones.neutral.text : theme.text} size={22} />
     </Touchable>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, type StyleProp, type ViewStyle } from "react-native";
 
 import { RADIUS, SPACING } from "@/constants/theme";
 import { useTheme } from "@/hooks/useTheme";
@@ -17,9 +17,11 @@ export interface OptionProps {
   isRepeatable?: boolean;
   /** Shown after `label`. */
   children?: ReactNode;
+  role?: "radio" | "checkbox";
+  /** Replaces the default, which fills a cell of `OptionGrid`. */
+  style?: StyleProp<ViewStyle>;
 }
 
-/** One of a set of mutually exclusive choices. Fills a cell of `OptionGrid`. */
 export function Option({
   label,
   isSelected,
@@ -27,19 +29,21 @@ export function Option({
   accessibilityLabel = label,
   isRepeatable,
   children,
+  role = "radio",
+  style = styles.fill,
 }: OptionProps): ReactElement {
   const theme = useTheme();
   const colors = isSelected
-    ? { backgroundColor: theme.accent, borderColor: theme.text, borderWidth: 2 }
-    : { backgroundColor: theme.card, borderColor: theme.outline, borderWidth: 1 };
+    ? { backgroundColor: theme.accent, borderColor: theme.text }
+    : { backgroundColor: theme.card, borderColor: theme.outline };
   return (
     <Touchable
-      role="radio"
+      role={role}
       aria-label={accessibilityLabel}
       aria-checked={isSelected}
       isRepeatable={isRepeatable}
       onPress={onPress}
-      style={[styles.option, colors]}
+      style={[styles.option, colors, style]}
     >
       <AppText variant="label" style={[styles.label, isSelected && { color: theme.textOnAccent }]}>
         {label}
@@ -50,11 +54,10 @@ export function Option({
 }
 
 const styles = StyleSheet.create({
+  fill: { flex: 1 },
   option: {
-    flex: 1,
     flexDirection: "row",
-    flexWrap: "wrap",
-    alignContent: "center",
+    borderWidth: 1.5,
     alignItems: "center",
     justifyContent: "center",
     columnGap: SPACING.xs,

@@ -1,10 +1,9 @@
-import chunk from "lodash/chunk";
-import times from "lodash/times";
 import type { ReactElement } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useWindowDimensions, View, type LayoutChangeEvent } from "react-native";
 
 import { SPACING } from "@/constants/theme";
 
+import { Grid } from "./Grid";
 import { Option, type OptionProps } from "./Option";
 
 interface OptionGridProps {
@@ -12,32 +11,42 @@ interface OptionGridProps {
   /** The number of columns at the default font size. Larger text gets fewer. */
   columnCount: number;
   options: OptionProps[];
+  /** Makes the options checkboxes. */
+  isMultiple?: boolean;
+  /** Receives the distance from the top of the grid to the row of the first selected option. */
+  onSelectedOffset?: (offset: number) => void;
 }
 
 export function OptionGrid({
   accessibilityLabel,
   columnCount,
   options,
+  isMultiple = false,
+  onSelectedOffset,
 }: OptionGridProps): ReactElement {
   const fontScale = Math.max(1, useWindowDimensions().fontScale);
-  const scaledColumnCount = Math.max(2, Math.round(columnCount / fontScale));
+  const scaledColumnCount = Math.max(1, Math.round(columnCount / fontScale));
+
+  function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
+    const selectedIndex = Math.max(
+      0,
+      options.findIndex((option) => option.isSelected),
+    );
+    const rowHeight = nativeEvent.layout.height / Math.ceil(options.length / scaledColumnCount);
+    onSelectedOffset?.(rowHeight * Math.floor(selectedIndex / scaledColumnCount));
+  }
+
   return (
-    <View role="radiogroup" aria-label={accessibilityLabel} style={styles.grid}>
-      {chunk(options, scaledColumnCount).map((rowOptions) => (
-        <View key={rowOptions[0].label} style={styles.row}>
-          {times(scaledColumnCount, (columnIndex) => (
-            <View key={columnIndex} style={styles.cell}>
-              {rowOptions[columnIndex] && <Option {...rowOptions[columnIndex]} />}
-            </View>
-          ))}
-        </View>
-      ))}
+    <View
+      role={isMultiple ? "group" : "radiogroup"}
+      aria-label={accessibilityLabel}
+      onLayout={handleLayout}
+    >
+      <Grid columnCount={scaledColumnCount} gap={SPACING.sm}>
+        {options.map((option, index) => (
+          <Option key={index} role={isMultiple ? "checkbox" : "radio"} {...option} />
+        ))}
+      </Grid>
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  grid: { gap: SPACING.sm },
-  row: { flexDirection: "row", gap: SPACING.sm },
-  cell: { flex: 1, flexDirection: "row" },
-});

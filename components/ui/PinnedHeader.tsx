@@ -9,5 +9,5 @@ export function PinnedHeader({ children }: PropsWithChildren): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  header: { paddingVertical: SPACING.xs },
+  header: { gap: SPACING.sm, paddingVertical: SPACING.xs },
 });

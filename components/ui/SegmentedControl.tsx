@@ -1,11 +1,15 @@
 import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
 
-import { OptionGrid } from "./OptionGrid";
+import { SPACING } from "@/constants/theme";
+
+import { Option } from "./Option";
+import { Row } from "./Row";
 
 interface SegmentedControlProps<Value extends string> {
   accessibilityLabel: string;
   values: readonly Value[];
-  selectedValue: Value;
+  selectedValue: Value | null;
   getLabel: (value: Value) => string;
   onChange: (value: Value) => void;
 }
@@ -17,17 +21,23 @@ export function SegmentedControl<Value extends string>({
   getLabel,
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
-  const options = values.map((value) => ({
-    label: getLabel(value),
-    isSelected: value === selectedValue,
-    isRepeatable: true,
-    onPress: () => onChange(value),
-  }));
   return (
-    <OptionGrid
-      accessibilityLabel={accessibilityLabel}
-      columnCount={values.length}
-      options={options}
-    />
+    <Row role="radiogroup" aria-label={accessibilityLabel}>
+      {values.map((value) => (
+        <Option
+          key={value}
+          isRepeatable
+          label={getLabel(value)}
+          isSelected={value === selectedValue}
+          style={styles.segment}
+          onPress={() => onChange(value)}
+        />
+      ))}
+    </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  // Segments are equal, except that one with a long label takes the width that it needs.
+  segment: { flexGrow: 1, minWidth: "26%", paddingHorizontal: SPACING.md },
+});

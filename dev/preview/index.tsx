@@ -1,15 +1,23 @@
-// Browser entry point for screenshots. It passes stand-ins for the phone's dependencies.
+// Browser entry point. It passes stand-ins for the phone's dependencies.
 
 import { App } from "@/App";
 import type { ShowDialog } from "@/services/dialog";
 import type { Store } from "@/services/Store";
+import type { ThunkDependencies } from "@/slices/reduxStore";
+import { TAP_INTERVAL_MS } from "@/test/ManualClock";
 import { createSeededDependencies } from "@/test/seededReduxStore";
 import { registerRootComponent } from "expo";
+import { randomUUID } from "expo-crypto";
 import noop from "lodash/noop";
 import { useCallback, useState, type ReactElement } from "react";
 
 import { PreviewDialog } from "./PreviewDialog";
-import { PREVIEW_FAULT_KEY, PREVIEW_STATE_KEY, type PreviewFault } from "./storageKeys";
+import {
+  PREVIEW_FAULT_KEY,
+  PREVIEW_SEEDED_KEY,
+  PREVIEW_STATE_KEY,
+  type PreviewFault,
+} from "./storageKeys";
 
 function throwIfFaultInjected(fault: PreviewFault): void {
   if (localStorage.getItem(PREVIEW_FAULT_KEY) === fault) {
@@ -31,10 +39,24 @@ function createLocalStorageStore(key: string): Store {
   };
 }
 
+/** Seeded ids and times repeat on each load, so only the screenshots use them. */
+function createThunkDependencies(): ThunkDependencies {
+  if (localStorage.getItem(PREVIEW_SEEDED_KEY) === null) {
+    return { createUuid: randomUUID, getCurrentTime: () => new Date() };
+  }
+  const { createUuid, clock } = createSeededDependencies();
+  // A scripted click follows the previous one at once, and must not count as a repeated tap.
+  window.addEventListener("pointerdown", () => clock.advanceTime(TAP_INTERVAL_MS), {
+    capture: true,
+  });
+  return { createUuid, getCurrentTime: clock.getCurrentTime };
+}
+
 const previewDependencies = {
-  ...createSeededDependencies(),
-  getCurrentTime: () => new Date(),
+  ...createThunkDependencies(),
   store: createLocalStorageStore(PREVIEW_STATE_KEY),
+  createBackupStore: (backupId: string) => createLocalStorageStore(`backup:${backupId}`),
+  logError: console.error,
   // Screens call this from an effect, so an exception here reaches the error boundary.
   announceMessage: (message: string): void => {
     if (message.startsWith("Round")) {

@@ -1,8 +1,13 @@
 import path from "node:path";
 
-import type { Browser, CDPSession, Page } from "playwright-core";
+import type { Browser, CDPSession, Locator, Page } from "playwright-core";
 
-import { PREVIEW_FAULT_KEY, PREVIEW_STATE_KEY, type PreviewFault } from "../preview/storageKeys";
+import {
+  PREVIEW_FAULT_KEY,
+  PREVIEW_SEEDED_KEY,
+  PREVIEW_STATE_KEY,
+  type PreviewFault,
+} from "../preview/storageKeys";
 
 /** Requests to this origin are answered from the export directory. No server runs. */
 const PREVIEW_ORIGIN = "http://localhost";
@@ -14,9 +19,12 @@ export interface Display {
   colorScheme: "light" | "dark";
 }
 
+/** Launches the preview and captures a group of screens and states. */
+export type Flow = (preview: PreviewPage) => Promise<void>;
+
 /** Drives the preview through accessible names, as a user would. */
 export class PreviewPage {
-  /** Page errors, and requests to other origins. */
+  /** Page errors, failed layout checks, and requests to other origins. */
   readonly errors: string[] = [];
 
   private constructor(
@@ -50,14 +58,18 @@ export class PreviewPage {
   }
 
   async launchApp(storedValue?: string, fault?: PreviewFault): Promise<void> {
-    // A document of the same origin that does not run the app, which would write its own state.
+    // A document of the same origin that does not run the app.
     await this.page.goto(`${PREVIEW_ORIGIN}/metadata.json`);
     await this.page.evaluate(
       (entries) => {
         localStorage.clear();
         entries.forEach(([key, value]) => value && localStorage.setItem(key, value));
       },
-      Object.entries({ [PREVIEW_STATE_KEY]: storedValue, [PREVIEW_FAULT_KEY]: fault }),
+      Object.entries({
+        [PREVIEW_STATE_KEY]: storedValue,
+        [PREVIEW_FAULT_KEY]: fault,
+        [PREVIEW_SEEDED_KEY]: "true",
+      }),
     );
     await this.restartApp();
   }
@@ -75,6 +87,33 @@ export class PreviewPage {
 
   async selectOption(name: string | RegExp): Promise<void> {
     await this.page.getByRole("radio", { name, exact: true }).click();
+  }
+
+  async toggleCheckbox(name: string): Promise<void> {
+    await this.page.getByRole("checkbox", { name, exact: true }).last().click();
+  }
+
+  async fillField(name: string, text: string): Promise<void> {
+    await this.page.getByRole("textbox", { name, exact: true }).fill(text);
+  }
+
+  async chooseDialogAction(name: string): Promise<void> {
+    await this.page.getByRole("alertdialog").getByRole("button", { name, exact: true }).click();
+  }
+
+  /** Records an error unless the whole of `locator` is on screen without scrolling. */
+  async checkFullyVisible(locator: Locator): Promise<void> {
+    const visibleFraction = await locator.evaluate(
+      (node) =>
+        new Promise<number>((resolve) => {
+          new IntersectionObserver(([entry]) => resolve(entry.intersectionRatio)).observe(node);
+        }),
+    );
+    if (visibleFraction < 0.99) {
+      this.errors.push(
+        `${locator} must be fully visible, received a fraction of ${visibleFraction}`,
+      );
+    }
   }
 
   async navigateBack(): Promise<void> {

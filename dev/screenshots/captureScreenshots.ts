@@ -5,11 +5,15 @@ import type { Browser } from "playwright-core";
 
 import { runCommand } from "../runCommand";
 import { runWithChromium } from "../runWithChromium";
-import { CAPTURE_FLOWS, type Flow } from "./flows";
+import { playClubNight } from "./clubNight";
+import { checkPhoneLayout, checkSmallPhoneLayout } from "./layoutChecks";
 import { playFullSessions } from "./playFullSessions";
-import { PreviewPage, type Display } from "./PreviewPage";
+import { PreviewPage, type Display, type Flow } from "./PreviewPage";
+import { SCREEN_FLOWS } from "./screenFlows";
 
 const OUTPUT_DIRECTORY = "screenshots";
+
+const CAPTURE_FLOWS = [playClubNight, ...SCREEN_FLOWS];
 
 const SMALL_PHONE = { viewport: { width: 360, height: 640 }, insets: { top: 24, bottom: 16 } };
 const PHONE = { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } };
@@ -40,7 +44,11 @@ runCommand(() =>
         runFlows(browser, { ...device, colorScheme: "dark" }, CAPTURE_FLOWS),
       ]);
     }
-    await runFlows(browser, { ...PHONE, colorScheme: "light" }, [playFullSessions]);
+    await runFlows(browser, { ...PHONE, colorScheme: "light" }, [
+      playFullSessions,
+      checkPhoneLayout,
+    ]);
+    await runFlows(browser, { ...SMALL_PHONE, colorScheme: "light" }, [checkSmallPhoneLayout]);
     console.log(`Screenshots are in ${OUTPUT_DIRECTORY}/`);
   }),
 );

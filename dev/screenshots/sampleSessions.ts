@@ -1,6 +1,7 @@
 import type { Mode } from "@/lib/pairing/types";
 import type { Session } from "@/lib/session/schema";
 import { markCompleted } from "@/test/buildSession";
+import { SAMPLE_PEOPLE } from "@/test/sampleNames";
 import { SessionDriver } from "@/test/SessionDriver";
 
 /** Seven rounds with a late arrival, two departures, a rejoin and unscored matches. */
@@ -8,8 +9,16 @@ export function createSessionWithRosterChanges(
   mode: Mode,
   courtCount: number,
   playerCount: number,
+  isNamed: boolean,
 ): Session {
-  return new SessionDriver({ mode, courtCount, playerCount: playerCount - 2, seed: 7 })
+  const namedPlayers = isNamed ? SAMPLE_PEOPLE.slice(0, playerCount - 2) : [];
+  return new SessionDriver({
+    mode,
+    courtCount,
+    playerCount: playerCount - 2,
+    namedPlayers,
+    seed: 7,
+  })
     .generateScoredRounds(3)
     .markPlayersLeft("p2")
     .generateScoredRounds(2)
@@ -30,7 +39,11 @@ export function createSavedSessions(): Session[] {
   ] as const;
   return setups.map((setup, index) =>
     markCompleted(
-      new SessionDriver({ ...setup, seed: 100 + index }).generateScoredRounds(10).session,
+      new SessionDriver({
+        ...setup,
+        namedPlayers: SAMPLE_PEOPLE.slice(0, setup.playerCount),
+        seed: 100 + index,
+      }).generateScoredRounds(10).session,
     ),
   );
 }

@@ -10,23 +10,21 @@ import {
   recordAbsence,
   recordParticipation,
 } from "@/lib/pairing/participation";
-import type { Mode, PairHistory, PairingPlayer, PairMatrix } from "@/lib/pairing/types";
+import type { FixedPair, Mode, PairHistory, PairingPlayer, PairMatrix } from "@/lib/pairing/types";
 
-import { convertRoundsToLineups } from "./lineups";
-import { filterActivePlayers, filterPlayersById } from "./players";
-import { listRoundPlayerIds } from "./rounds";
+import { convertFixedPairs, convertRoundToLineup, createIndexLookup } from "./lineups";
+import { filterPlayersById } from "./players";
+import { listGeneratedPlayerIds, listRoundPlayerIds } from "./rounds";
 import type { Player, Session } from "./schema";
 
 export interface PlayerCounters extends Player, PairingPlayer {
   /** The part of `rested` that was added on a late arrival or a rejoin. */
   restedOffset: number;
-  /** The player's first round, or the next round for a player who is in none yet. */
-  joinedRound: number;
   /** The latest round in which the player played or rested; 0 if there is none. */
   lastActiveRound: number;
 }
 
-/** The state from which the next round is generated. */
+/** The state after the newest round. */
 export interface SessionCounters {
   players: PlayerCounters[];
   pairHistory: PairHistory;
@@ -36,16 +34,11 @@ export interface SessionCounters {
   latestCyclePartnerCount: PairMatrix<number>;
 }
 
-function createPlayerCounters(
-  player: Player,
-  index: number,
-  nextRoundNumber: number,
-): PlayerCounters {
+function createPlayerCounters(player: Player, index: number): PlayerCounters {
   return {
     ...player,
     ...createPairingPlayer(index, player.gender),
     restedOffset: 0,
-    joinedRound: nextRoundNumber,
     lastActiveRound: 0,
   };
 }
@@ -66,39 +59,46 @@ function applyRestedOffsets(roster: PlayerCounters[], previousRoundNumber: numbe
   }
 }
 
-/** Applies the effects of arrivals and departures since the previous round. */
-function applyRoster(mode: Mode, roster: PlayerCounters[], pairHistory: PairHistory): void {
+/** Mutates `roster` and `pairHistory` for the arrivals and departures since the newest round. */
+export function applyNextRoster(
+  mode: Mode,
+  roster: PlayerCounters[],
+  fixedPairs: FixedPair[],
+  pairHistory: PairHistory,
+): void {
   applyRestedOffsets(roster, pairHistory.roundCount);
-  resetPartnersIfComplete(pairHistory, mode, roster, []);
+  resetPartnersIfComplete(pairHistory, mode, roster, fixedPairs);
 }
 
 /** Replays the rounds in order. No counter is stored, so none needs reversing. */
 export function deriveCounters(session: Session): SessionCounters {
-  const { mode, rounds } = session;
-  const players = session.players.map((player, index) =>
-    createPlayerCounters(player, index, rounds.length + 1),
-  );
+  const players = session.players.map(createPlayerCounters);
+  const getIndex = createIndexLookup(players);
   const pairHistory = createPairHistory(players.length);
   const partnerCycleIndexes: number[] = [];
   let latestCyclePartnerCount = pairHistory.partnerCount;
 
-  convertRoundsToLineups(players, rounds).forEach((lineup, roundIndex) => {
-    const round = rounds[roundIndex];
+  for (const round of session.rounds) {
+    const lineup = convertRoundToLineup(round, getIndex);
+    const fixedPairs = convertFixedPairs(round.fixedPairs, getIndex);
     const roster = filterPlayersById(players, listRoundPlayerIds(round));
-    applyRoster(mode, roster, pairHistory);
+    // A swap must not move the start of a partner cycle, which preceded it.
+    const generatedRoster = round.swappedIds
+      ? filterPlayersById(players, listGeneratedPlayerIds(round))
+      : roster;
+    applyRestedOffsets(roster, pairHistory.roundCount);
+    resetPartnersIfComplete(pairHistory, session.mode, generatedRoster, fixedPairs);
     partnerCycleIndexes.push(pairHistory.partnerResetCount);
+
     for (const player of roster) {
-      player.joinedRound = Math.min(player.joinedRound, round.number);
       player.lastActiveRound = round.number;
     }
     recordParticipation(roster, lineup);
     recordMatchups(pairHistory, lineup.matchups);
     // A reset replaces the matrix, so this reference keeps the counts from before it.
     latestCyclePartnerCount = pairHistory.partnerCount;
-    resetPartnersIfComplete(pairHistory, mode, roster, []);
-  });
-
-  applyRoster(mode, filterActivePlayers(players), pairHistory);
+    resetPartnersIfComplete(pairHistory, session.mode, roster, fixedPairs);
+  }
   return { players, pairHistory, partnerCycleIndexes, latestCyclePartnerCount };
 }
 

@@ -6,16 +6,20 @@ import type { Session } from "./schema";
 
 export interface QueueUsage {
   gender: Gender | null;
-  activeCount: number;
+  /** The active players who do not sit out. */
+  availableCount: number;
   playingCount: number;
   /** The number of players that this queue lacks for one more court. */
   missingCount: number;
 }
 
 export interface CourtUsage {
-  courtsInUse: number;
-  emptyCourtCount: number;
+  usedCourtCount: number;
+  emptyCourtNumbers: number[];
+  playingCount: number;
+  /** Includes the players who sit out. */
   restingCount: number;
+  requestedRestCount: number;
   queues: QueueUsage[];
 }
 
@@ -24,23 +28,36 @@ export function getCourtUsage({
   mode,
   courtNumbers,
   players,
-}: Pick<Session, "mode" | "courtNumbers" | "players">): CourtUsage {
+  requestedRestIds = [],
+}: Pick<Session, "mode" | "courtNumbers" | "players" | "requestedRestIds">): CourtUsage {
   const activePlayers = filterActivePlayers(players);
-  const courtsInUse = countCourtsInUse(mode, courtNumbers.length, activePlayers);
+  const availablePlayers = activePlayers.filter(({ id }) => !requestedRestIds.includes(id));
+  const usedCourtCount = countCourtsInUse(mode, courtNumbers.length, availablePlayers);
+  const playingCount = usedCourtCount * getPlayersPerMatch(mode);
   return {
-    courtsInUse,
-    emptyCourtCount: courtNumbers.length - courtsInUse,
-    restingCount: activePlayers.length - courtsInUse * getPlayersPerMatch(mode),
-    queues: createRestQueues(mode, activePlayers).map((queue) => ({
+    usedCourtCount,
+    emptyCourtNumbers: courtNumbers.slice(usedCourtCount),
+    playingCount,
+    restingCount: activePlayers.length - playingCount,
+    requestedRestCount: requestedRestIds.length,
+    queues: createRestQueues(mode, availablePlayers).map((queue) => ({
       gender: queue.gender,
-      activeCount: queue.players.length,
-      playingCount: courtsInUse * queue.slotsPerCourt,
-      missingCount: Math.max(0, (courtsInUse + 1) * queue.slotsPerCourt - queue.players.length),
+      availableCount: queue.players.length,
+      playingCount: usedCourtCount * queue.slotsPerCourt,
+      missingCount: Math.max(0, (usedCourtCount + 1) * queue.slotsPerCourt - queue.players.length),
     })),
   };
 }
 
+/** The courts that the next round would use if nobody sat out, and does not use. */
+export function listCourtsClosedByRequests(session: Session): number[] {
+  return session.courtNumbers.slice(
+    getCourtUsage(session).usedCourtCount,
+    getCourtUsage({ ...session, requestedRestIds: [] }).usedCourtCount,
+  );
+}
+
 /** When exactly half rest, the no-consecutive-rest rule splits the queue into two fixed groups. */
-export function hasAlternatingGroups({ activeCount, playingCount }: QueueUsage): boolean {
-  return playingCount > 0 && activeCount === 2 * playingCount;
+export function hasAlternatingGroups({ availableCount, playingCount }: QueueUsage): boolean {
+  return playingCount > 0 && availableCount === 2 * playingCount;
 }

@@ -1,10 +1,9 @@
-import { listPlayersInDisplayOrder } from "./players";
-import type { Match, Player, Round, Side } from "./schema";
+import type { Match, Round, Side } from "./schema";
 
 export const SIDES: Side[] = ["A", "B"];
 
 export type MatchOutcome = "won" | "lost" | "unscored";
-export type Outcome = MatchOutcome | "rested" | "absent";
+export type Outcome = MatchOutcome | "rested" | "satOut" | "absent";
 
 /** What one player did in one round. */
 export interface Participation {
@@ -19,10 +18,6 @@ export function getSideIds(match: Match, side: Side): string[] {
   return side === "A" ? match.sideA : match.sideB;
 }
 
-export function getSidePlayers(players: Player[], match: Match, side: Side): Player[] {
-  return listPlayersInDisplayOrder(players, getSideIds(match, side));
-}
-
 export function getOpposingSide(side: Side): Side {
   return side === "A" ? "B" : "A";
 }
@@ -32,6 +27,13 @@ export function getMatchOutcome({ winner }: Match, side: Side): MatchOutcome {
     return "unscored";
   }
   return winner === side ? "won" : "lost";
+}
+
+function getOffCourtOutcome(round: Round, playerId: string): Outcome {
+  if (round.requestedRestIds?.includes(playerId)) {
+    return "satOut";
+  }
+  return round.restingIds.includes(playerId) ? "rested" : "absent";
 }
 
 export function getParticipation(round: Round, playerId: string): Participation {
@@ -46,6 +48,6 @@ export function getParticipation(round: Round, playerId: string): Participation 
       };
     }
   }
-  const outcome = round.restingIds.includes(playerId) ? "rested" : "absent";
+  const outcome = getOffCourtOutcome(round, playerId);
   return { outcome, court: null, partnerIds: [], opponentIds: [] };
 }

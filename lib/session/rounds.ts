@@ -1,4 +1,11 @@
-import type { Round, Session } from "./schema";
+import difference from "lodash/difference";
+import union from "lodash/union";
+
+import type { Match, Round, Session } from "./schema";
+
+export function listMatchPlayerIds({ sideA, sideB }: Match): string[] {
+  return [...sideA, ...sideB];
+}
 
 /** The ids of the players who were active in `round`, playing or resting. */
 export function listRoundPlayerIds(round: Round): string[] {
@@ -7,6 +14,18 @@ export function listRoundPlayerIds(round: Round): string[] {
     playerIds.push(...match.sideA, ...match.sideB);
   }
   return playerIds;
+}
+
+/** The ids of the players of `round` when it was generated, before any swap. */
+export function listGeneratedPlayerIds(round: Round): string[] {
+  return difference(
+    union(listRoundPlayerIds(round), round.swappedIds),
+    round.joinedBySwapIds ?? [],
+  );
+}
+
+export function findPlayerMatch(round: Round, playerId: string): Match | undefined {
+  return round.matches.find((match) => listMatchPlayerIds(match).includes(playerId));
 }
 
 export function countUnscoredMatches(round: Round): number {

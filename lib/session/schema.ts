@@ -56,14 +56,14 @@ const roundSchema = z.object({
 export const sessionSchema = z.object({
   id: z.string(),
   status: z.enum(["active", "completed"]),
+  createdAt: z.iso.datetime(),
+  endedAt: z.iso.datetime().nullable(),
   mode: z.enum(MODES),
   /** The courts available for the next round, in ascending order. */
   courtNumbers: z
     .array(z.int().min(1).max(MAX_COURT_NUMBER))
     .min(MIN_COURT_COUNT)
     .max(MAX_COURT_COUNT),
-  createdAt: z.iso.datetime(),
-  endedAt: z.iso.datetime().nullable(),
   players: z.array(playerSchema).max(MAX_PLAYER_COUNT),
   rounds: z.array(roundSchema).max(MAX_ROUND_COUNT),
   /** The active players who sit out the next round. */

@@ -1,40 +1,54 @@
 import countBy from "lodash/countBy";
+import sortBy from "lodash/sortBy";
+
+import { sortByLabel } from "@/lib/names/names";
 
 import type { PlayerCounters, SessionCounters } from "./counters";
 import { getOpposingSide, getSideIds } from "./participation";
-import { filterActivePlayers } from "./players";
 import type { Session } from "./schema";
 
-export interface PlayerStats extends PlayerCounters {
+interface PlayerResults {
   wins: number;
   losses: number;
   /** From 0 to 1, or `null` for a player with no scored match. */
   winRate: number | null;
+}
+
+export interface PlayerStats extends PlayerCounters, PlayerResults {
+  /** From 1, and shared by equal players. `null` for a player with no scored match. */
+  rank: number | null;
   distinctPartnerCount: number;
   distinctOpponentCount: number;
 }
 
 export interface SessionStats {
+  /** By rank, then from A to Z. */
   players: PlayerStats[];
   roundCount: number;
   matchCount: number;
-  /** Over the active players. */
+  /** Over the players of the newest round. */
   maxRestDifference: number;
 }
 
-function countRecordedCells(row: (number | null)[]): number {
-  return row.filter(Boolean).length;
-}
-
-function getMaxRestDifference(players: PlayerCounters[]): number {
-  const restCounts = filterActivePlayers(players).map((player) => player.rested);
+function getMaxRestDifference(players: PlayerCounters[], roundNumber: number): number {
+  const restCounts = players
+    .filter((player) => player.lastActiveRound === roundNumber)
+    .map((player) => player.rested);
   return restCounts.length === 0 ? 0 : Math.max(...restCounts) - Math.min(...restCounts);
 }
 
-export function deriveStats(
-  session: Session,
-  { players, pairHistory }: SessionCounters,
-): SessionStats {
+function getRank({ wins, winRate }: PlayerResults, allResults: PlayerResults[]): number | null {
+  if (winRate === null) {
+    return null;
+  }
+  const betterResults = allResults.filter(
+    (other) => other.wins > wins || (other.wins === wins && (other.winRate ?? 0) > winRate),
+  );
+  return betterResults.length + 1;
+}
+
+/** In the order of `session.players`. */
+function listPlayerResults(session: Session): PlayerResults[] {
   const matches = session.rounds.flatMap((round) => round.matches);
   const winsById = countBy(
     matches.flatMap((match) => (match.winner ? getSideIds(match, match.winner) : [])),
@@ -44,21 +58,29 @@ export function deriveStats(
       match.winner ? getSideIds(match, getOpposingSide(match.winner)) : [],
     ),
   );
+  return session.players.map(({ id }) => {
+    const wins = winsById[id] ?? 0;
+    const losses = lossesById[id] ?? 0;
+    return { wins, losses, winRate: wins + losses === 0 ? null : wins / (wins + losses) };
+  });
+}
+
+export function deriveStats(
+  session: Session,
+  { players, pairHistory }: SessionCounters,
+): SessionStats {
+  const results = listPlayerResults(session);
+  const playerStats = players.map((player, index) => ({
+    ...player,
+    ...results[index],
+    rank: getRank(results[index], results),
+    distinctPartnerCount: pairHistory.lastPartnerRound[index].filter(Boolean).length,
+    distinctOpponentCount: pairHistory.lastOpponentRound[index].filter(Boolean).length,
+  }));
   return {
-    players: players.map((player) => {
-      const wins = winsById[player.id] ?? 0;
-      const losses = lossesById[player.id] ?? 0;
-      return {
-        ...player,
-        wins,
-        losses,
-        winRate: wins + losses === 0 ? null : wins / (wins + losses),
-        distinctPartnerCount: countRecordedCells(pairHistory.lastPartnerRound[player.index]),
-        distinctOpponentCount: countRecordedCells(pairHistory.lastOpponentRound[player.index]),
-      };
-    }),
+    players: sortBy(sortByLabel(playerStats), (player) => player.rank ?? Infinity),
     roundCount: session.rounds.length,
-    matchCount: matches.length,
-    maxRestDifference: getMaxRestDifference(players),
+    matchCount: session.rounds.flatMap((round) => round.matches).length,
+    maxRestDifference: getMaxRestDifference(players, session.rounds.length),
   };
 }

@@ -46,14 +46,21 @@ describe("2. Doubles on 2 courts", () => {
     expect(listLabels(/^(Courts|Players): /)).toEqual(["Courts: 2", "Players: 8"]);
   });
 
-  test("creates 10 players and offers the first round", async () => {
+  test("creates 10 players", async () => {
     await launchApp();
 
     await startNewSession("Doubles", 2, 10);
 
     expect(
-      screen.getByLabelText("10 players: P1, P2, P3, P4, P5, P6, P7, P8, P9 and P10"),
+      screen.getByLabelText("Players: P1, P2, P3, P4, P5, P6, P7, P8, P9 and P10"),
     ).toBeVisible();
+  });
+
+  test("offers the first round after Start", async () => {
+    await launchApp();
+
+    await startNewSession("Doubles", 2, 10);
+
     expect(getButton("Generate First Round")).toBeEnabled();
   });
 });
@@ -69,15 +76,23 @@ test("3. Mixed Doubles with 9 players blocks Start with an even-count message", 
   );
 });
 
-test("4. three singles players share the rests of 6 rounds, never twice in a row", async () => {
-  const device = await launchApp();
-  await startNewSession("Singles", 1, 3);
+describe("4. in 6 rounds of three singles players", () => {
+  async function playAndListRestingIds() {
+    const device = await launchApp();
+    await startNewSession("Singles", 1, 3);
+    await playRounds(6);
+    return readStoredSessions(device)[0].rounds.flatMap((round) => round.restingIds);
+  }
 
-  await playRounds(6);
+  test("nobody rests twice in a row", async () => {
+    const restingIds = await playAndListRestingIds();
 
-  const restingIds = readStoredSessions(device)[0].rounds.flatMap((round) => round.restingIds);
-  expect(restingIds.filter((id, index) => id === restingIds[index - 1])).toEqual([]);
-  expect(countBy(restingIds)).toEqual({ p1: 2, p2: 2, p3: 2 });
+    expect(restingIds.filter((id, index) => id !== restingIds[index - 1])).toHaveLength(6);
+  });
+
+  test("the rest counts are equal", async () => {
+    expect(countBy(await playAndListRestingIds())).toEqual({ p1: 2, p2: 2, p3: 2 });
+  });
 });
 
 test("5. four doubles players play all 3 partner splits in 3 rounds", async () => {
@@ -111,13 +126,20 @@ describe("6. Regenerate", () => {
     expect(listMatchKeys(readStoredSessions(device)[0].rounds[1])).not.toEqual(originalKeys);
   });
 
-  test("keeps the round number and the counters", async () => {
+  test("keeps the round number", async () => {
+    await generateSecondRound();
+
+    await pressButton("Regenerate");
+
+    expect(getHeading("Round 2")).toBeVisible();
+  });
+
+  test("keeps the counters", async () => {
     await generateSecondRound();
     const expectedCounters = await readPlayerCounters();
 
     await pressButton("Regenerate");
 
-    expect(getHeading("Round 2")).toBeVisible();
     expect(expectedCounters).toHaveLength(10);
     expect(await readPlayerCounters()).toEqual(expectedCounters);
   });
@@ -131,46 +153,88 @@ describe("6. Regenerate", () => {
   });
 });
 
-test("7. a second tap on Win clears the winner and restores the totals", async () => {
-  await launchApp();
-  await startNewSession("Doubles", 1, 4);
-  await pressButton("Generate First Round");
-  const expectedCounters = await readPlayerCounters();
-  await pressWin(1, "A");
-  expect(await readPlayerCounters()).not.toEqual(expectedCounters);
+describe("7. Win", () => {
+  beforeEach(async () => {
+    await launchApp();
+    await startNewSession("Singles", 1, 2);
+    await pressButton("Generate First Round");
+    await pressButton("P1 wins on court 1");
+  });
 
-  await pressWin(1, "A");
+  test("updates the totals", async () => {
+    expect(await readPlayerCounters()).toEqual([
+      "P1: played 1, rested 0, wins 1, losses 0",
+      "P2: played 1, rested 0, wins 0, losses 1",
+    ]);
+  });
 
-  expect(getWinButton(1, "A")).not.toBeSelected();
-  expect(await readPlayerCounters()).toEqual(expectedCounters);
+  test("clears the winner on a second tap", async () => {
+    await pressButton("P1 wins on court 1");
+
+    expect(getButton("P1 wins on court 1")).not.toBeSelected();
+  });
+
+  test("restores the totals on a second tap", async () => {
+    await pressButton("P1 wins on court 1");
+
+    expect(await readPlayerCounters()).toEqual([
+      "P1: played 1, rested 0, wins 0, losses 0",
+      "P2: played 1, rested 0, wins 0, losses 0",
+    ]);
+  });
 });
 
-test("8. a late arrival appears in Players and plays in the next round", async () => {
-  await launchApp();
-  await startNewSession("Doubles", 1, 4);
-  await playRounds(1);
+describe("8. a late arrival", () => {
+  beforeEach(async () => {
+    await launchApp();
+    await startNewSession("Doubles", 1, 4);
+    await playRounds(1);
+    await pressButton("Players");
+    await pressButton("Add late arrival");
+  });
 
-  await pressButton("Players");
-  await pressButton("Add late arrival");
-  expect(getButton("Mark P5 left")).toBeVisible();
-  await pressButton("Close");
-  await pressButton("Generate Next Round");
+  test("appears in Players", () => {
+    expect(getButton("Mark P5 left")).toBeVisible();
+  });
 
-  expect(getButton(/P5 win on court 1/)).toBeVisible();
+  test("plays in the next round", async () => {
+    await pressButton("Close");
+
+    await pressButton("Generate Next Round");
+
+    expect(getButton(/P5 win on court 1/)).toBeVisible();
+  });
 });
 
-test("9. a player who left is in no later round and keeps their stats", async () => {
-  const device = await launchApp();
-  await startNewSession("Doubles", 2, 8);
-  await playRounds(2);
+describe("9. a player who left", () => {
+  async function playWithDeparture() {
+    const device = await launchApp();
+    await startNewSession("Doubles", 2, 8);
+    await playRounds(2);
+    await changePlayers("Mark P3 left");
+    await playRounds(3);
+    return device;
+  }
 
-  await changePlayers("Mark P3 left");
-  await playRounds(3);
+  test("is in no later round", async () => {
+    const { rounds } = readStoredSessions(await playWithDeparture())[0];
 
-  expect(JSON.stringify(readStoredSessions(device)[0].rounds.slice(2))).not.toContain('"p3"');
-  expect(await readPlayerCounters()).toContainEqual(
-    expect.stringMatching(/^P3, left: played 2, rested 0/),
-  );
+    expect(rounds.map((round) => JSON.stringify(round).includes('"p3"'))).toEqual([
+      true,
+      true,
+      false,
+      false,
+      false,
+    ]);
+  });
+
+  test("keeps their stats", async () => {
+    await playWithDeparture();
+
+    expect(await readPlayerCounters()).toContainEqual(
+      expect.stringMatching(/^P3, left: played 2, rested 0/),
+    );
+  });
 });
 
 test("10. a restart during round 3 reopens it with its results", async () => {

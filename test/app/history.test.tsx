@@ -2,7 +2,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 
 import { buildSession, markCompleted } from "../buildSession";
 import { launchWithSessions, readStoredSessions } from "../launchApp";
-import { getButton, getHeading, listButtonLabels } from "../screenQueries";
+import { getButton, getHeading, listButtonLabels, listTexts } from "../screenQueries";
 import { navigateBack, pressButton, selectOption } from "../userActions";
 
 const OLDER_SESSION = markCompleted(
@@ -76,4 +76,38 @@ test("says that a match of an opened saved round has no result", async () => {
   await pressButton(/^Round 1,/);
 
   expect(screen.getByText("No result")).toBeVisible();
+});
+
+describe("a saved session with changes after its last round", () => {
+  const session = markCompleted(
+    buildSession({
+      playerCount: 6,
+      rounds: [{ matches: ["P1 P2 vs P3 P4"], resting: "P5 P6" }],
+      leftIds: ["p6"],
+    }),
+  );
+
+  beforeEach(async () => {
+    await launchWithSessions({ ...session, courtNumbers: [4], requestedRestIds: ["p1"] });
+    await pressButton(/^Last session/);
+  });
+
+  test("shows the departure and nothing about a next round", () => {
+    expect(listTexts(/round \d/)).toEqual(["P6 left after round 1"]);
+  });
+
+  test("shows no Active chip for a filtered player", async () => {
+    await pressButton("Filter by player");
+    await selectOption("P1");
+
+    expect(getHeading("P1")).toHaveTextContent("P1");
+  });
+});
+
+test("promises no rounds in a saved session that has none", async () => {
+  await openHistory();
+
+  await pressButton(/^Mixed Doubles/);
+
+  expect(getHeading("No rounds were played")).toBeVisible();
 });

@@ -2,7 +2,8 @@ import { screen } from "@testing-library/react-native";
 
 import { buildSession } from "../buildSession";
 import { launchApp, launchWithSessions } from "../launchApp";
-import { getButton, listLabels, listNotices } from "../screenQueries";
+import { getButton, listLabels, listNotices, listTexts } from "../screenQueries";
+import { SessionDriver } from "../SessionDriver";
 import { changePlayers, playRounds, pressButton, startNewSession } from "../userActions";
 
 const SESSION = buildSession({
@@ -17,10 +18,10 @@ test("gives every player on the Round screen a labelled gender badge", async () 
   expect(listLabels(/^(wo)?man$/)).toEqual(["man", "woman", "man", "woman", "man", "woman"]);
 });
 
-test("groups the resting players by gender", async () => {
+test("reads out the gender of each resting player", async () => {
   await launchWithSessions(SESSION);
 
-  expect(listLabels(/^1 (wo)?man:/)).toEqual(["1 man: P3", "1 woman: P6"]);
+  expect(listLabels(/^Resting:/)).toEqual(["Resting: P3 (man) and P6 (woman)"]);
 });
 
 test.each([
@@ -37,33 +38,52 @@ test.each([
   expect(screen.getByText(expected)).toBeVisible();
 });
 
-test("explains each state from 6+6 through 7+6, 7+5 and 7+1 back to 7+6", async () => {
-  const { dialog } = await launchApp();
-  const listRestingGroups = () =>
-    listLabels(/^\d+ (wo)?m[ae]n:/).map((label) => label.split(":")[0]);
-  await startNewSession("Mixed Doubles", 3, 12);
+describe("after a round of 6 men and 6 women on 3 courts", () => {
+  beforeEach(async () => {
+    await launchApp();
+    await startNewSession("Mixed Doubles", 3, 12);
+    await playRounds(1);
+  });
 
-  await playRounds(3);
-  expect(screen.getByText("18 of 36 partnerships played")).toBeVisible();
+  test("says that a departure closes a court in the next round", async () => {
+    await changePlayers("Mark P7 left");
 
-  await pressButton("Players");
-  await pressButton("Add late arrival");
-  await dialog.chooseAction("Man");
-  await pressButton("Close");
-  await playRounds(1);
-  expect(listRestingGroups()).toEqual(["1 man"]);
+    expect(listNotices()).toContain(
+      "Next round has 6 men and 5 women: one more woman opens court 3.",
+    );
+  });
 
-  await changePlayers("Mark P7 left");
-  await playRounds(1);
-  expect(listRestingGroups()).toEqual(["3 men", "1 woman"]);
-  expect(listNotices()).toEqual(["7 men, 5 women: one more woman opens court 3."]);
+  test("disables Generate with the reason when one woman remains", async () => {
+    await changePlayers(
+      "Mark P7 left",
+      "Mark P8 left",
+      "Mark P9 left",
+      "Mark P10 left",
+      "Mark P11 left",
+    );
 
-  await changePlayers("Mark P8 left", "Mark P9 left", "Mark P10 left", "Mark P11 left");
-  expect(getButton("Generate Next Round")).toBeDisabled();
-  expect(listNotices()).toContain("7 men, 1 woman: one more woman is needed for a round.");
+    expect(getButton("Generate Next Round")).toBeDisabled();
+    expect(listNotices()).toContain("Next round has 6 men and 1 woman: one more woman is needed.");
+  });
 
-  await changePlayers("Rejoin P7", "Rejoin P8", "Rejoin P9", "Rejoin P10", "Rejoin P11");
-  await playRounds(1);
-  expect(screen.getByText("Mixed Doubles · 3 of 3 courts · 1 resting")).toBeVisible();
-  expect(listNotices()).toEqual([]);
+  test("uses the third court again after a rejoin", async () => {
+    await changePlayers("Mark P7 left");
+    await playRounds(1);
+
+    await changePlayers("Rejoin P7");
+    await playRounds(1);
+
+    expect(screen.getByText("3 of 3 courts")).toBeVisible();
+  });
+});
+
+test("keeps a completed partner cycle complete when players arrive", async () => {
+  const driver = new SessionDriver({ mode: "mixed", courtCount: 2 }).generateRounds(4);
+
+  await launchWithSessions(driver.addPlayer("M").addPlayer("F").session);
+
+  expect(listTexts(/partner/)).toEqual([
+    "16 of 16 partnerships played",
+    "A new partner cycle starts next round.",
+  ]);
 });

@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import { buildSession } from "../buildSession";
 import { launchWithSessions, readStoredSessions } from "../launchApp";
-import { getButton, listNotices } from "../screenQueries";
+import { getButton, listButtonLabels, listNotices } from "../screenQueries";
 import { SessionDriver } from "../SessionDriver";
 import { changePlayers, pressButton } from "../userActions";
 
@@ -20,14 +20,39 @@ test("shows each player's played and rested counts", async () => {
   expect(screen.getByText("Played 0 · Rested 1")).toBeVisible();
 });
 
-test("marks the credited part of a late arrival's rest count", async () => {
-  await launchWithSessions(new SessionDriver({ playerCount: 5 }).generateRounds(5).session);
+test("shows where each player is this round", async () => {
+  await launchWithSessions(
+    buildSession({
+      playerCount: 7,
+      rounds: [{ matches: ["P1 P2 vs P3 P4"], resting: "P5" }],
+      leftIds: ["p7"],
+    }),
+  );
+
   await pressButton("Players");
 
-  await pressButton("Add late arrival");
-
-  expect(screen.getByText("Played 0 · Rested 1 (1 credited for time away)")).toBeVisible();
+  expect(listButtonLabels(/^P[4-7],/).map((label) => label.split(", Played")[0])).toEqual([
+    "P4, Court 1",
+    "P5, Resting",
+    "P6, Waiting",
+    "P7, Left",
+  ]);
 });
+
+test.each([
+  { roundCount: 0, expected: "Played 0 · Rested 0" },
+  { roundCount: 1, expected: "Played 1 · Rested 1 (1 credited for time away)" },
+])(
+  "shows $expected for a late arrival after $roundCount rounds",
+  async ({ roundCount, expected }) => {
+    const driver = new SessionDriver({ playerCount: 5 }).generateRounds(5).addPlayer();
+    await launchWithSessions(driver.generateRounds(roundCount).session);
+
+    await pressButton("Players");
+
+    expect(screen.getByText(expected)).toBeVisible();
+  },
+);
 
 test("disables Add late arrival with the reason at 40 players", async () => {
   await launchWithSessions(buildSession({ playerCount: 40, leftIds: ["p1"] }));
@@ -44,7 +69,7 @@ test("says when a roster change applies", async () => {
   await changePlayers("Mark P1 left");
 
   expect(listNotices()).toEqual([
-    "Player changes apply from the next round, or now if you tap Regenerate.",
+    "Changes apply from the next round, or now if you tap Regenerate before any result.",
   ]);
 });
 

@@ -62,7 +62,33 @@ test("warns when exactly half the players rest", async () => {
 
   await fillInSetup("Doubles", 1, 8);
 
-  expect(listNotices()).toEqual([expect.stringMatching(/^Exactly half the players rest/)]);
+  expect(listNotices()).toEqual([
+    expect.stringMatching(/^Exactly half the players rest.*Another court or a swap/),
+  ]);
+});
+
+test("suggests only a swap for alternating groups on 8 courts", async () => {
+  await launchApp();
+
+  await fillInSetup("Singles", 8, 32);
+
+  expect(listNotices()).toEqual([expect.stringMatching(/\. A swap would mix them\.$/)]);
+});
+
+test("warns when more players rest than play", async () => {
+  await launchApp();
+
+  await fillInSetup("Doubles", 1, 9);
+
+  expect(listNotices()).toEqual([expect.stringMatching(/^More players rest than play/)]);
+});
+
+test("shows no resting count for a setup that cannot start", async () => {
+  await launchApp();
+
+  await fillInSetup("Doubles", 1, 3);
+
+  expect(listLabels(/^Resting/)).toEqual(["Resting each round: —"]);
 });
 
 test("blocks Start below one full court", async () => {
@@ -94,14 +120,31 @@ describe("in Mixed Doubles", () => {
     expect(listLabels(/^(Men|Women): /)).toEqual(["Men: 5", "Women: 5"]);
   });
 
-  test("keeps men and women adding up to the player count", async () => {
-    await setStepper("Women", 7);
+  test("adds one of each on More men and More women", async () => {
+    await pressButton("More men");
+    await pressButton("More women");
 
-    expect(listLabels(/^(Players|Men|Women): /)).toEqual(["Players: 10", "Men: 3", "Women: 7"]);
+    expect(listLabels(/^(Players|Men|Women): /)).toEqual(["Players: 12", "Men: 6", "Women: 6"]);
+  });
+
+  test("keeps an unequal split when the courts change", async () => {
+    await setStepper("Men", 7);
+
+    await pressButton("More courts");
+
+    expect(listLabels(/^(Men|Women): /)).toEqual(["Men: 7", "Women: 5"]);
+  });
+
+  test("adds to the smaller gender on More players", async () => {
+    await setStepper("Men", 8);
+
+    await pressButton("More players");
+
+    expect(listLabels(/^(Men|Women): /)).toEqual(["Men: 8", "Women: 6"]);
   });
 
   test("blocks Start for an unequal split", async () => {
-    await setStepper("Men", 6);
+    await setStepper("Men", 7);
 
     expect(listNotices()).toEqual([expect.stringContaining("equal numbers of men and women")]);
     expect(getButton("Start")).toBeDisabled();

@@ -1,13 +1,11 @@
-// Each flow launches the preview and captures a group of screens and states.
 import { MODES } from "@/lib/pairing/types";
 import { buildFullSizeSession } from "@/test/buildSession";
+import { SAMPLE_PEOPLE } from "@/test/sampleNames";
 import { SessionDriver } from "@/test/SessionDriver";
 import { createTypicalHistory, serializeSessions } from "@/test/storedValues";
 
-import type { PreviewPage } from "./PreviewPage";
+import type { Flow, PreviewPage } from "./PreviewPage";
 import { createSavedSessions, createSessionWithRosterChanges } from "./sampleSessions";
-
-export type Flow = (preview: PreviewPage) => Promise<void>;
 
 const SWIPE_ANIMATION_MS = 600;
 
@@ -36,41 +34,50 @@ async function captureSetup(preview: PreviewPage): Promise<void> {
   await preview.captureScreenshot("history-empty");
 }
 
-async function captureMixedImbalance(preview: PreviewPage): Promise<void> {
-  const { session } = new SessionDriver({ mode: "mixed", courtCount: 3, seed: 4 })
-    .generateScoredRounds(2)
-    .generateRounds(1);
-  await preview.launchApp(serializeSessions([session]));
-  await preview.pressButton(/win on court 1$/);
-  await preview.captureScreenshot("balance-6-6");
-  await preview.pressButton(/win on court 1$/);
+async function captureNames(preview: PreviewPage): Promise<void> {
+  const { session } = new SessionDriver({ mode: "mixed", namedPlayers: SAMPLE_PEOPLE.slice(0, 6) });
+  await preview.launchApp(serializeSessions([session], SAMPLE_PEOPLE));
   await preview.pressButton("Players");
+  await preview.pressButton(/^Osk/);
+  await preview.fillField("Name", "tova");
+  await preview.captureScreenshot("player-settings-error");
+  await preview.pressButton("Close");
+  await preview.chooseDialogAction("Discard");
   await preview.pressButton("Add late arrival");
-  await preview.pressButton("Man");
-  await preview.pressButton("Close");
-  await preview.captureScreenshot("balance-7-6");
-  await preview.pressButton("Players");
-  await preview.pressButton("Mark P7 left");
-  await preview.pressButton("Close");
-  await preview.pressButton("Regenerate");
+  await preview.captureScreenshot("late-arrivals");
+  await preview.fillField(
+    "Type or paste names",
+    "Ida (F)\nosk\nRen will come later if the trains are running",
+  );
+  await preview.captureScreenshot("names-errors");
+  await preview.fillField("Type or paste names", "Ida (F), Ren");
+  await preview.pressButton("Add");
+  await preview.captureScreenshot("names-gender");
+  await preview.fillField("Search regulars", "max");
+  await preview.captureScreenshot("names-search");
+  await preview.pressButton(/^Edit Max/);
+  await preview.captureScreenshot("regular-settings");
+}
+
+async function captureMixedImbalance(preview: PreviewPage): Promise<void> {
+  const driver = new SessionDriver({ mode: "mixed", courtCount: 3, seed: 4 }).generateRounds(3);
+  await preview.launchApp(serializeSessions([driver.addPlayer("M").markPlayersLeft("p7").session]));
   await preview.captureScreenshot("balance-7-5");
-  await preview.pressButton("Players");
-  for (const label of ["P8", "P9", "P10", "P11"]) {
-    await preview.pressButton(`Mark ${label} left`);
-  }
-  await preview.pressButton("Close");
+  await preview.scrollToText(/^Remove round/);
+  await preview.captureScreenshot("balance-7-5-notes");
+  await preview.launchApp(
+    serializeSessions([driver.markPlayersLeft("p8", "p9", "p10", "p11").session]),
+  );
   await preview.captureScreenshot("balance-7-1");
-  await preview.pressButton("Players");
-  await preview.pressButton(/^Rejoin/, 5);
-  await preview.pressButton("Close");
-  await preview.pressButton("Regenerate");
-  await preview.captureScreenshot("balance-7-6-rejoined");
 }
 
 async function captureSessionScreens(preview: PreviewPage, prefix: string): Promise<void> {
   await preview.captureScreenshot(`${prefix}-round`);
   await preview.scrollToText(/^Remove round/);
   await preview.captureScreenshot(`${prefix}-resting`);
+  await preview.pressButton("Board");
+  await preview.captureScreenshot(`${prefix}-board`);
+  await preview.navigateBack();
   await preview.pressButton("Players");
   await preview.captureScreenshot(`${prefix}-players`);
   await preview.pressButton("Close");
@@ -83,7 +90,7 @@ async function captureSessionScreens(preview: PreviewPage, prefix: string): Prom
   await preview.captureScreenshot(`${prefix}-rounds`);
   await preview.pressButton("Filter by player");
   await preview.captureScreenshot(`${prefix}-player-filter`);
-  await preview.selectOption(/^P2\b/);
+  await preview.selectOption(/^(P2|Tova)\b/);
   await preview.captureScreenshot(`${prefix}-player-rounds`);
   await preview.pressButton(/^Round 6,/);
   await preview.captureScreenshot(`${prefix}-past-round`);
@@ -91,13 +98,13 @@ async function captureSessionScreens(preview: PreviewPage, prefix: string): Prom
 
 async function captureEveryMode(preview: PreviewPage): Promise<void> {
   const sizes = [
-    { courtCount: 1, playerCount: 8 },
-    { courtCount: 8, playerCount: 40 },
+    { courtCount: 1, playerCount: 8, isNamed: false },
+    { courtCount: 8, playerCount: 40, isNamed: true },
   ];
   for (const mode of MODES) {
-    for (const { courtCount, playerCount } of sizes) {
+    for (const { courtCount, playerCount, isNamed } of sizes) {
       await preview.launchApp(
-        serializeSessions([createSessionWithRosterChanges(mode, courtCount, playerCount)]),
+        serializeSessions([createSessionWithRosterChanges(mode, courtCount, playerCount, isNamed)]),
       );
       await captureSessionScreens(preview, `${mode}-${courtCount}`);
     }
@@ -141,16 +148,27 @@ async function captureErrors(preview: PreviewPage): Promise<void> {
   const storedValue = serializeSessions([
     new SessionDriver({ playerCount: 8 }).generateRounds(1).session,
   ]);
-  for (const fault of ["read", "write", "crash"] as const) {
+  for (const fault of ["read", "crash"] as const) {
     await preview.launchApp(storedValue, fault);
     await preview.captureScreenshot(`error-${fault}`);
   }
+  await preview.pressButton("Show the error");
+  await preview.captureScreenshot("error-crash-details");
+  await preview.launchApp(storedValue, "read");
+  await preview.pressButton("Continue without saving");
+  await preview.captureScreenshot("error-saving-off");
+  await preview.launchApp(storedValue, "write");
+  await preview.pressButton(/win on court 1$/);
+  await preview.captureScreenshot("error-write");
+  await preview.pressButton("Players");
+  await preview.captureScreenshot("error-write-sheet");
   await preview.launchApp("{");
   await preview.captureScreenshot("error-corrupt");
 }
 
-export const CAPTURE_FLOWS: Flow[] = [
+export const SCREEN_FLOWS: Flow[] = [
   captureSetup,
+  captureNames,
   captureMixedImbalance,
   captureEveryMode,
   captureHistory,
