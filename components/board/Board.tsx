@@ -30,19 +30,19 @@ export function Board({ session, round }: { session: Session; round: Round }): R
     ({ id, status }) => status === "active" || roundPlayerIds.includes(id),
   );
   const labels = players.map((player) => player.label);
-  const { columnCount, fontSize, labelWidth } = getBoardLayout(labels, {
+  const layout = getBoardLayout(labels, {
     width: width - 2 * SPACING.sm,
     height: height - paddingBottom,
     fontScale: dimensions.fontScale,
   });
-  const shortLabels = shortenLabels(labels, labelWidth);
+  const shortLabels = shortenLabels(labels, layout.labelWidth);
   const rows = players.map((player, index) => (
     <BoardRow
       key={player.id}
       round={round}
       player={player}
       shortLabel={shortLabels[index]}
-      fontSize={fontSize}
+      layout={layout}
     />
   ));
 
@@ -51,7 +51,7 @@ export function Board({ session, round }: { session: Session; round: Round }): R
       contentContainerStyle={[styles.columns, { paddingBottom }]}
       onLayout={(event) => setMeasuredArea(event.nativeEvent.layout)}
     >
-      {chunk(rows, Math.ceil(rows.length / columnCount)).map((columnRows, columnIndex) => (
+      {chunk(rows, Math.ceil(rows.length / layout.columnCount)).map((columnRows, columnIndex) => (
         <View key={columnIndex} style={styles.column}>
           {columnRows}
         </View>

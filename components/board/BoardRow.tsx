@@ -7,7 +7,7 @@ import { useTheme } from "@/hooks/useTheme";
 import { findPlayerMatch } from "@/lib/session/rounds";
 import type { Player, Round } from "@/lib/session/schema";
 
-import { LOCATION_WIDTH, ROW_HEIGHT } from "./boardLayout";
+import { LOCATION_WIDTH, type BoardLayout } from "./boardLayout";
 
 const ROW_GAP = 2;
 const COURT_NUMBER_SCALE = 1.25;
@@ -17,15 +17,16 @@ interface BoardRowProps {
   player: Player;
   /** The player's label, shortened to fit. */
   shortLabel: string;
-  fontSize: number;
+  layout: BoardLayout;
 }
 
-export function BoardRow({ round, player, shortLabel, fontSize }: BoardRowProps): ReactElement {
+export function BoardRow({ round, player, shortLabel, layout }: BoardRowProps): ReactElement {
+  const { fontSize, rowHeight } = layout;
   const theme = useTheme();
   const hasLeft = player.status === "left";
   const court = hasLeft ? undefined : findPlayerMatch(round, player.id)?.court;
   const status = hasLeft ? "Left" : "Rest";
-  const rowStyle = { minHeight: fontSize * ROW_HEIGHT - ROW_GAP, backgroundColor: theme.card };
+  const rowStyle = { minHeight: rowHeight - ROW_GAP, backgroundColor: theme.card };
   const locationStyle = {
     minWidth: fontSize * LOCATION_WIDTH,
     backgroundColor: court ? theme.accent : theme.border,

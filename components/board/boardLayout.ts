@@ -8,16 +8,21 @@ const MAX_FONT_SIZE = 44;
 export const COLUMN_GAP = SPACING.md;
 
 // These sizes are in em.
-export const ROW_HEIGHT = 2;
+const ROW_HEIGHT = 2;
+const TWO_LINE_ROW_HEIGHT = 2.8;
 export const LOCATION_WIDTH = 2.5;
 const ROW_PADDING_WIDTH = 0.6;
-/** A longer label is shortened, and does not make the text of every row smaller. */
+/** A longer label wraps or is shortened, and does not make the text of every row smaller. */
 const MAX_FITTED_LABEL_WIDTH = 6;
+
+/** Two lines hold less than twice the text of one, because they break between words. */
+const TWO_LINE_CAPACITY_RATIO = 1.6;
 
 export interface BoardLayout {
   columnCount: number;
   /** Includes the system font scale. */
   fontSize: number;
+  rowHeight: number;
   /** The room for a label, in em. */
   labelWidth: number;
 }
@@ -35,7 +40,8 @@ export function getBoardLayout(
 ): BoardLayout {
   const minFontSize = MIN_FONT_SIZE * Math.max(1, fontScale);
   const fixedWidth = LOCATION_WIDTH + ROW_PADDING_WIDTH;
-  const fittedWidth = Math.min(MAX_FITTED_LABEL_WIDTH, Math.max(...labels.map(estimateTextWidth)));
+  const longestWidth = Math.max(...labels.map(estimateTextWidth));
+  const fittedWidth = Math.min(MAX_FITTED_LABEL_WIDTH, longestWidth);
 
   const [oneColumn, twoColumns] = [1, 2].map((columnCount) => {
     const columnWidth = (width - COLUMN_GAP * (columnCount - 1)) / columnCount;
@@ -45,9 +51,18 @@ export function getBoardLayout(
       columnWidth / (fittedWidth + fixedWidth),
     );
     const fontSize = clamp(Math.floor(fittedSize), minFontSize, MAX_FONT_SIZE);
-    return { columnCount, fontSize, labelWidth: columnWidth / fontSize - fixedWidth };
+    const lineWidth = columnWidth / fontSize - fixedWidth;
+    const hasTwoLines =
+      longestWidth > lineWidth && rowCount * fontSize * TWO_LINE_ROW_HEIGHT <= height;
+    return {
+      columnCount,
+      fontSize,
+      lineWidth,
+      rowHeight: fontSize * (hasTwoLines ? TWO_LINE_ROW_HEIGHT : ROW_HEIGHT),
+      labelWidth: lineWidth * (hasTwoLines ? TWO_LINE_CAPACITY_RATIO : 1),
+    };
   });
   const prefersTwoColumns =
-    twoColumns.labelWidth >= fittedWidth && twoColumns.fontSize >= oneColumn.fontSize;
+    twoColumns.lineWidth >= fittedWidth && twoColumns.fontSize >= oneColumn.fontSize;
   return prefersTwoColumns ? twoColumns : oneColumn;
 }

@@ -22,7 +22,7 @@ export function PlayerGroup({ title, players, showsStatus }: PlayerGroupProps): 
   const sortedPlayers = sortByLabel(players);
   const names = formatAccessibleNames(sortedPlayers, showsStatus) || "nobody";
   return (
-    <Row accessible aria-label={`${title}: ${names}`} gap="xs" style={styles.group}>
+    <Row accessible aria-label={`${title}: ${names}`} gap="xs">
       <View style={styles.heading}>
         <SectionHeading title={`${title} · ${players.length}`} />
       </View>
@@ -32,6 +32,5 @@ export function PlayerGroup({ title, players, showsStatus }: PlayerGroupProps): 
 }
 
 const styles = StyleSheet.create({
-  group: { paddingVertical: 2 },
   heading: { paddingRight: SPACING.xs, paddingVertical: 2 },
 });

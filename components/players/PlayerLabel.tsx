@@ -7,6 +7,9 @@ import type { Player } from "@/lib/session/schema";
 
 import { GenderBadge } from "./GenderBadge";
 
+/** A longer name is set in smaller text, so that it takes at most two or three lines. */
+const MAX_LARGE_LABEL_LENGTH = 20;
+
 export interface PlayerLabelOptions {
   variant?: TextVariant;
   tone?: Tone;
@@ -22,10 +25,11 @@ export function PlayerLabel({
   showsStatus = false,
 }: PlayerLabelOptions & { player: Player }): ReactElement {
   const hasLeft = showsStatus && player.status === "left";
+  const isLong = player.label.length > MAX_LARGE_LABEL_LENGTH;
   return (
     <View style={[styles.label, styles.wrapping]}>
       <View style={styles.label}>
-        <AppText variant={variant} tone={hasLeft ? "neutral" : tone}>
+        <AppText variant={isLong ? "label" : variant} tone={hasLeft ? "neutral" : tone}>
           {player.label}
         </AppText>
         {player.gender && <GenderBadge gender={player.gender} />}

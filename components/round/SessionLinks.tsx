@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 
 import { Row } from "@/components/ui/Row";
 import { StackedButton } from "@/components/ui/StackedButton";
+import { SPACING } from "@/constants/theme";
 import type { Session } from "@/lib/session/schema";
 import type { RootNavigation } from "@/navigation/routes";
 
@@ -22,7 +23,7 @@ export function SessionLinks({ session }: { session: Session }): ReactElement {
     { icon: "stats-chart", label: "Stats", onPress: () => navigate("Stats", { sessionId }) },
   ] as const;
   return (
-    <Row gap="xs">
+    <Row gap="xs" style={styles.links}>
       {links.map((link) => (
         <StackedButton key={link.label} {...link} style={styles.link} />
       ))}
@@ -31,5 +32,7 @@ export function SessionLinks({ session }: { session: Session }): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  // The buttons have no visible edge, so their own height is padding enough.
+  links: { marginVertical: -SPACING.xs },
   link: { flexGrow: 1 },
 });
