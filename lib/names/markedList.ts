@@ -1,12 +1,13 @@
 // Reads numbered and bulleted lines, as in a sign-up list from a chat.
 import compact from "lodash/compact";
+import takeWhile from "lodash/takeWhile";
 
 import { createNameEntry, type NameEntry } from "./nameEntry";
 
 export interface ListLine {
   /** The line without its marker. */
   text: string;
-  hasMarker: boolean;
+  marker: "number" | "bullet" | null;
   /** `NaN` for a bullet, and for digits other than 0–9. */
   itemNumber: number;
 }
@@ -59,18 +60,33 @@ export function parseListLines(lines: string[]): ListLine[] {
       matchBareNumber(lines, index);
     return {
       text: line.slice(match?.[0].length).trim(),
-      hasMarker: match !== null,
+      marker: match && (match[1] ? "number" : "bullet"),
       itemNumber: Number(match?.[1]?.normalize("NFKC")),
     };
   });
 }
 
-/** Selects the first run of marked lines. It ends at an unmarked line, or at a restart from 1. */
+/** The first marked line, or a "1." that directly follows marked lines such as "8. January". */
+function findStartIndex(lines: ListLine[]): number {
+  const firstIndex = lines.findIndex((line) => line.marker);
+  const markedLines = takeWhile(lines.slice(firstIndex), (line) => line.marker);
+  return (
+    firstIndex +
+    Math.max(
+      0,
+      markedLines.findIndex((line) => line.itemNumber === 1),
+    )
+  );
+}
+
+/** Selects the first run of lines with one type of marker. A restart from 1 also ends it. */
 export function readMarkedList(lines: ListLine[]): NameEntry[] {
-  const startIndex = lines.findIndex((line) => line.hasMarker);
+  const startIndex = findStartIndex(lines);
   const endIndex = lines.findIndex(
-    ({ hasMarker, itemNumber }, index) =>
-      index > startIndex && (!hasMarker || (itemNumber === 1 && lines[index - 1].itemNumber > 1)),
+    ({ marker, itemNumber }, index) =>
+      index > startIndex &&
+      (marker !== lines[startIndex].marker ||
+        (itemNumber === 1 && lines[index - 1].itemNumber > 1)),
   );
   return compact(
     lines.map(({ text }, index) =>

@@ -16,16 +16,23 @@ export function readPlainList(trimmedLines: string[]): NameEntry[] {
   const lines = trimmedLines
     .flatMap((line) => INLINE_TITLE_PATTERN.exec(line)?.slice(1) ?? line)
     .map((text) => ({ text, isTitle: TITLE_PATTERN.test(text) }));
-  const nameLines = lines.filter((line) => !line.isTitle);
+  const nameLines = lines.filter(
+    (line, index) => !line.isTitle && (index > 0 || line.text.includes(",")),
+  );
   const isSurnameFirst =
     nameLines.length >= MIN_SURNAME_FIRST_LINE_COUNT &&
     nameLines.every((line) => SURNAME_FIRST_PATTERN.test(line.text));
+  if (isSurnameFirst) {
+    return compact(
+      lines.map(({ text, isTitle }) => createNameEntry(text, !isTitle && text.includes(","))),
+    );
+  }
   const waitingListIndex = lines.findIndex((line) => WAITING_LIST_PATTERN.test(line.text));
 
   return compact(
     lines.flatMap(({ text, isTitle }, index) => {
       const isWaiting = waitingListIndex !== -1 && index >= waitingListIndex;
-      const names = isTitle || isSurnameFirst ? [text] : text.split(SEPARATOR_PATTERN);
+      const names = isTitle ? [text] : text.split(SEPARATOR_PATTERN);
       return names.map((name) => createNameEntry(name, !isTitle && !isWaiting));
     }),
   );

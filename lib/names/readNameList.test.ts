@@ -36,6 +36,8 @@ test.each([
   ["a title that starts with a time", "7:30pm Thursday\n1. Tova\n2. Osk"],
   ["a title that starts with a range", "7 - 9pm Thursday\n1. Tova\n2. Osk"],
   ["a title that starts with a number", "2 courts booked\n1. Tova\n2. Osk"],
+  ["a title that starts with a date", "8. Januar\n1. Tova\n2. Osk"],
+  ["bulleted details around numbers", "- Courts 3-4\n1. Tova\n2. Osk\n- Bring water"],
   ["a bold title", "*Thursday social*\n1. Tova\n2. Osk"],
   ["a bold title with emoji", "*🎾 Thursday social 🎾*\n1. Tova\n2. Osk"],
   ["the title Players", "Players\n1. Tova\n2. Osk\nReserves\n3. Bram"],
@@ -57,6 +59,7 @@ test.each([
   ["cells with no header", "Autumn ladder\n1\tF\tTova\n2\tM\tOsk"],
   ["a last row without its empty cells", "Tova\tPaid\nOsk"],
   ["a text column before the names", "Paid;Player\nYes;Tova\nNo;Osk\nNo;"],
+  ["a cell with a line break", 'Tova\t"late,\nmaybe"\nOsk\tpaid'],
   ["quoted cells", '"Name","Note"\n"Tova","late, maybe"\n"Osk",""'],
 ])("selects Tova and Osk from %s", (_name, text) => {
   expect(readLabels(text)).toEqual(["Tova", "Osk"]);
@@ -64,6 +67,14 @@ test.each([
 
 test("joins the columns of first and last names", () => {
   expect(readLabels("Last name\tFirst name\nBrill\tTova\nM\tOsk")).toEqual(["Tova Brill", "Osk M"]);
+});
+
+test("reads surnames first below a title", () => {
+  expect(readLabels("Ladder\nBrill, Tova\nVarga, Osk\nNagy, Imre")).toEqual([
+    "Brill, Tova",
+    "Varga, Osk",
+    "Nagy, Imre",
+  ]);
 });
 
 test("keeps a delimiter inside a quoted name", () => {

@@ -2,19 +2,19 @@ import { convertChatMarkup, parseListLines, readMarkedList, splitInlineItems } f
 import type { NameEntry } from "./nameEntry";
 import { cleanText, findNameError, getNameKey, type NameError } from "./names";
 import { readPlainList } from "./plainList";
-import { findTableHeader, readTable } from "./table";
+import { findTableHeader, joinQuotedLines, readTable } from "./table";
 
 const LINE_BREAK_PATTERN = /[\n\v\f\r\u2028\u2029]/;
 
 /** Reads typed or pasted text. docs/names.md lists the forms that it accepts. */
 export function readNameList(text: string): NameEntry[] {
-  const lines = cleanText(convertChatMarkup(text))
+  const lines = cleanText(convertChatMarkup(joinQuotedLines(text)))
     .split(LINE_BREAK_PATTERN)
     .filter((line) => line.trim() !== "")
     .flatMap(splitInlineItems);
   const trimmedLines = lines.map((line) => line.trim());
   const listLines = parseListLines(trimmedLines);
-  const hasMarkers = listLines.some((line) => line.hasMarker);
+  const hasMarkers = listLines.some((line) => line.marker);
   // Above a marked list, a single "Name" cell is a title.
   const header = findTableHeader(lines, hasMarkers ? 2 : 1);
 

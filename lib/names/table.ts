@@ -17,6 +17,11 @@ const NAME_HEADER_PATTERN = /^(name|player|(player|full|first) name)$/i;
 const SURNAME_HEADER_PATTERN = /^(surname|last name)$/i;
 const LETTER_PATTERN = /\p{L}/u;
 
+/** A spreadsheet quotes a cell that holds a line break, which does not end its row. */
+export function joinQuotedLines(text: string): string {
+  return text.replace(/(?:^|[\t,;])"[^"]*"(?=[\t,;]|$)/gm, (cell) => cell.replace(/[\r\n]+/g, " "));
+}
+
 /** A delimiter inside double quotes is text, and so is a doubled quote. */
 function splitCells(line: string, delimiter: string): string[] {
   const cellPattern = new RegExp(
