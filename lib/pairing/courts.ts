@@ -36,11 +36,11 @@ export function createRestQueues<Player extends GenderedPlayer>(
 
 export function countCourtsInUse(
   mode: Mode,
-  courtCount: number,
+  availableCourtCount: number,
   players: GenderedPlayer[],
 ): number {
   const fillableCourtCounts = createRestQueues(mode, players).map((queue) =>
     Math.floor(queue.players.length / queue.slotsPerCourt),
   );
-  return Math.min(courtCount, ...fillableCourtCounts);
+  return Math.min(availableCourtCount, ...fillableCourtCounts);
 }

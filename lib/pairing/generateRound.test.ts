@@ -2,48 +2,55 @@ import countBy from "lodash/countBy";
 import intersection from "lodash/intersection";
 import times from "lodash/times";
 
-import { deriveCounters } from "@/lib/session/counters";
-import { createNextRoundRequest } from "@/lib/session/generation";
-import { buildSession } from "@/test/buildSession";
 import { SessionDriver } from "@/test/SessionDriver";
-import {
-  getRestDifference,
-  listActiveRestCounts,
-  listMatchKeys,
-  listTeamKeys,
-} from "@/test/sessionQueries";
+import { getRestDifference, listMatchKeys } from "@/test/sessionQueries";
 
-import { generateRound } from "./generateRound";
 import { createRandomSource } from "./random";
+import {
+  buildRequest,
+  createTeamKey,
+  generateLineup,
+  generateLineups,
+  listTeams,
+} from "./testHelpers";
+import type { Lineup } from "./types";
+
+function listTeamKeys({ matchups }: Lineup) {
+  return listTeams(matchups).map(createTeamKey);
+}
+
+function listOpponentKeys({ matchups }: Lineup) {
+  return matchups.flatMap(({ sideA, sideB }) =>
+    sideA.flatMap((indexA) => sideB.map((indexB) => createTeamKey([indexA, indexB]))),
+  );
+}
+
+function listRestingIndexes(lineups: Lineup[]) {
+  return lineups.flatMap((lineup) => lineup.restingIndexes).sort();
+}
 
 describe.each([1, 2, 3, 4, 5])("with seed %i", (seed) => {
   test("rests each of 5 singles players on 2 courts once in 5 rounds", () => {
-    const { session } = new SessionDriver({
-      mode: "singles",
-      courtCount: 2,
-      playerCount: 5,
-      seed,
-    }).generateRounds(5);
+    const request = buildRequest({ mode: "singles", playerCount: 5, courtCount: 2 });
 
-    expect(listActiveRestCounts(session)).toEqual([1, 1, 1, 1, 1]);
+    expect(listRestingIndexes(generateLineups(request, 5, seed))).toEqual([0, 1, 2, 3, 4]);
   });
 
   test("completes a round robin of 6 singles players in 5 rounds", () => {
-    const { session } = new SessionDriver({ mode: "singles", courtCount: 3, seed }).generateRounds(
-      5,
-    );
+    const request = buildRequest({ mode: "singles", playerCount: 6, courtCount: 3 });
 
-    expect(new Set(session.rounds.flatMap(listMatchKeys)).size).toBe(15);
+    expect(new Set(generateLineups(request, 5, seed).flatMap(listOpponentKeys)).size).toBe(15);
   });
 
-  test("gives 6 doubles players on 1 court no consecutive rest in 12 rounds", () => {
-    const { rounds } = new SessionDriver({ playerCount: 6, seed }).generateRounds(12).session;
+  test("rests 4 different players of 6 in every two consecutive rounds", () => {
+    const lineups = generateLineups(buildRequest({ playerCount: 6 }), 12, seed);
 
-    const consecutiveRestIds = rounds
-      .slice(1)
-      .flatMap((round, index) => intersection(round.restingIds, rounds[index].restingIds));
+    const restingCounts = times(
+      11,
+      (index) => new Set(listRestingIndexes(lineups.slice(index, index + 2))).size,
+    );
 
-    expect(consecutiveRestIds).toEqual([]);
+    expect(restingCounts).toEqual(times(11, () => 4));
   });
 
   test("keeps rest even as 17 players become 18 and then 16", () => {
@@ -59,53 +66,90 @@ describe.each([1, 2, 3, 4, 5])("with seed %i", (seed) => {
     expect(Math.max(...restDifferences)).toBe(1);
   });
 
-  test("repeats no team of 8 doubles players across the partner reset", () => {
-    const { session } = new SessionDriver({ courtCount: 2, seed }).generateRounds(8);
+  test("gives 8 players different teams before and after the partner reset", () => {
+    const lineups = generateLineups(buildRequest({ playerCount: 8, courtCount: 2 }), 8, seed);
 
-    expect(deriveCounters(session).partnerCycleIndexes.slice(6)).toEqual([0, 1]);
-    expect(intersection(listTeamKeys(session.rounds[6]), listTeamKeys(session.rounds[7]))).toEqual(
-      [],
-    );
+    expect(new Set(lineups.slice(6).flatMap(listTeamKeys)).size).toBe(8);
   });
 
-  test.each([
+  describe.each([
     { playerCount: 5, roundCount: 5, pairCount: 10 },
     { playerCount: 8, roundCount: 7, pairCount: 28 },
   ])(
-    "makes every pair of $playerCount players partners once and opponents twice",
+    "$playerCount doubles players in $roundCount rounds",
     ({ playerCount, roundCount, pairCount }) => {
-      const { session } = new SessionDriver({ courtCount: 2, playerCount, seed }).generateRounds(
-        roundCount,
-      );
+      const request = buildRequest({ playerCount, courtCount: 2 });
 
-      const { opponentCount } = deriveCounters(session).pairHistory;
+      test("makes every pair partners once", () => {
+        const teamKeys = generateLineups(request, roundCount, seed).flatMap(listTeamKeys);
 
-      expect(new Set(session.rounds.flatMap(listTeamKeys)).size).toBe(pairCount);
-      expect(opponentCount.flatMap((row, index) => row.slice(0, index))).toEqual(
-        times(pairCount, () => 2),
-      );
+        expect(Object.values(countBy(teamKeys))).toEqual(times(pairCount, () => 1));
+      });
+
+      test("makes every pair opponents twice", () => {
+        const opponentKeys = generateLineups(request, roundCount, seed).flatMap(listOpponentKeys);
+
+        expect(Object.values(countBy(opponentKeys))).toEqual(times(pairCount, () => 2));
+      });
     },
   );
 
   test("plays all 16 partnerships of 4 men and 4 women in 4 rounds", () => {
-    const { session } = new SessionDriver({ mode: "mixed", courtCount: 2, seed }).generateRounds(4);
+    const request = buildRequest({ mode: "mixed", playerCount: 8, courtCount: 2 });
 
-    expect(new Set(session.rounds.flatMap(listTeamKeys)).size).toBe(16);
+    expect(new Set(generateLineups(request, 4, seed).flatMap(listTeamKeys)).size).toBe(16);
   });
 
   test("rotates the extra rest through the larger gender", () => {
-    const driver = new SessionDriver({ mode: "mixed", courtCount: 2, seed }).addPlayer("M");
+    const request = buildRequest({ mode: "mixed", playerCount: 9, courtCount: 2 });
 
-    const restingIds = driver.generateRounds(5).session.rounds.flatMap((round) => round.restingIds);
+    expect(listRestingIndexes(generateLineups(request, 5, seed))).toEqual([0, 2, 4, 6, 8]);
+  });
 
-    expect(countBy(restingIds)).toEqual({ p1: 1, p2: 1, p3: 1, p4: 1, p9: 1 });
+  test("does not rest the same group of 20 players together in each rotation", () => {
+    const lineups = generateLineups(buildRequest({ playerCount: 20, courtCount: 4 }), 10, seed);
+
+    const sharedCounts = times(
+      5,
+      (index) =>
+        intersection(lineups[index].restingIndexes, lineups[index + 5].restingIndexes).length,
+    );
+
+    expect(Math.min(...sharedCounts)).toBeLessThan(4);
   });
 });
 
-test("throws when the players cannot fill a court", () => {
-  const request = createNextRoundRequest(buildSession({ leftIds: ["p4"] }));
+test("can rest any player in round 1", () => {
+  const lineups = times(40, (seed) =>
+    generateLineup(buildRequest({ playerCount: 5 }), createRandomSource(seed)),
+  );
 
-  expect(() => generateRound(request, createRandomSource(1))).toThrow(
+  expect(new Set(listRestingIndexes(lineups)).size).toBe(5);
+});
+
+test("gives each session its own first round", () => {
+  const rounds = times(
+    5,
+    (seed) => new SessionDriver({ courtCount: 4, seed }).generateRounds(1).lastRound,
+  );
+
+  expect(new Set(rounds.map((round) => listMatchKeys(round).join())).size).toBe(5);
+});
+
+test("uses the lowest of the available court numbers", () => {
+  const { matchups } = generateLineup(buildRequest({ playerCount: 9, courtNumbers: [3, 7, 20] }));
+
+  expect(matchups.map((matchup) => matchup.court)).toEqual([3, 7]);
+});
+
+test("uses one court fewer when a forced rest leaves too few players for it", () => {
+  const request = buildRequest({ playerCount: 8, courtCount: 2, forcedRestingIndexes: [3] });
+
+  expect(generateLineup(request).matchups).toHaveLength(1);
+});
+
+test("throws when the players cannot fill a court", () => {
+  expect(() => generateLineup(buildRequest({ playerCount: 3 }))).toThrow(
     'players must fill at least one court in mode "doubles", received 3',
   );
 });

@@ -1,49 +1,70 @@
-import { createCandidates } from "./candidates";
-import { enumerateSlots } from "./enumeration";
-import { getLineup, type Layout } from "./layout";
-import { findBestRefinement, refineLayout } from "./localSearch";
-import { selectLowestTotal, selectLookAheadCandidates } from "./lookAhead";
+import { orderMatchupsByCourt } from "./courtAssignment";
+import { createLineup } from "./lineup";
+import { preferCycleCompletion } from "./lookAhead/cycleCompletion";
+import { selectLowestTotal } from "./lookAhead/futureRounds";
 import type { RandomSource } from "./random";
-import { createSearchSpace, type SearchSpace } from "./searchSpace";
-import { listSwaps } from "./swaps";
-import type { Lineup, PairingRequest } from "./types";
+import { enumerateLayouts } from "./search/enumeration";
+import { findInitialLayout } from "./search/initialLayout";
+import type { Layout } from "./search/layout";
+import { POINT } from "./search/score";
+import { createSearchContext, type SearchContext } from "./search/searchContext";
+import { createSearchSpace } from "./search/searchSpace";
+import { refineLayout } from "./search/tabuSearch";
+import type { Candidate, Lineup, PairingRequest } from "./types";
 
-/** A small group uses up its pairs within a session, so one round constrains the next ones. */
+/** With at most this many players, a session includes most pairs, so rounds constrain each other. */
 const SMALL_GROUP_MAX_PLAYER_COUNT = 16;
-/** Many short searches give the look-ahead distinct layouts to compare. */
-const SMALL_GROUP_CANDIDATE_COUNT = 50;
-const SMALL_GROUP_PASS_COUNT = 3;
+/** Many short runs give the look-ahead dissimilar candidates to compare. */
+const SMALL_GROUP_RUN_COUNT = 24;
+const SMALL_GROUP_CANDIDATE_COUNT = 32;
+/** The most that the look-ahead may add to a round's score: less than one consecutive team. */
+const LOOK_AHEAD_TOLERANCE = 19 * POINT;
+/** Each of these candidates costs one search for each future round. */
+const LOOK_AHEAD_CANDIDATE_COUNT = 8;
 
-/** More courts take more passes to converge. Beyond this, a new candidate gains more. */
-const LARGE_GROUP_PASS_COUNT = 6;
-/** Bounds the work for a round, at any group size, to what a phone's interpreter does in time. */
-const LARGE_GROUP_MAX_SWAP_ATTEMPTS = 55_000;
+const LARGE_GROUP_RUN_COUNT = 2;
+/** Added when the first runs leave a repeated partner or opponent. */
+const LARGE_GROUP_RETRY_RUN_COUNT = 4;
+/** The number of swaps that one run scores, which bounds its duration at any group size. */
+const LARGE_GROUP_SWAPS_PER_RUN = 4000;
 
-function searchLargeGroup(space: SearchSpace, candidates: Layout[]): Lineup {
-  const swaps = listSwaps(space);
-  const attemptsPerCandidate = swaps.length * LARGE_GROUP_PASS_COUNT;
-  const candidateCount = Math.floor(LARGE_GROUP_MAX_SWAP_ATTEMPTS / attemptsPerCandidate);
-  const bestCandidates = candidates.slice(0, candidateCount);
-  return getLineup(space, findBestRefinement(space, swaps, bestCandidates, LARGE_GROUP_PASS_COUNT));
+function refineLargeGroup(
+  context: SearchContext,
+  initialLayout: Layout,
+  runCount: number,
+): Candidate {
+  const swapsPerStep = context.space.slotCount / context.space.queues.length;
+  const stepsPerRun = Math.floor(LARGE_GROUP_SWAPS_PER_RUN / swapsPerStep);
+  return refineLayout(context, initialLayout, { runCount, stepsPerRun, candidateCount: 1 })[0];
+}
+
+function searchLargeGroup(context: SearchContext, initialLayout: Layout): Candidate {
+  const candidate = refineLargeGroup(context, initialLayout, LARGE_GROUP_RUN_COUNT);
+  // A score below one point consists only of tie-breaks.
+  if (candidate.score < POINT) {
+    return candidate;
+  }
+  const retryCandidate = refineLargeGroup(context, initialLayout, LARGE_GROUP_RETRY_RUN_COUNT);
+  return retryCandidate.score < candidate.score ? retryCandidate : candidate;
 }
 
 function searchSmallGroup(
   request: PairingRequest,
-  space: SearchSpace,
-  candidates: Layout[],
-  random: RandomSource,
-): Lineup {
-  const swaps = listSwaps(space);
-  const layouts = candidates
-    .slice(0, SMALL_GROUP_CANDIDATE_COUNT)
-    .map((candidate) => refineLayout(space, swaps, candidate, SMALL_GROUP_PASS_COUNT));
-  const lookAheadCandidates = selectLookAheadCandidates(
-    space,
-    request.pairHistory,
-    layouts,
-    candidates[0].score,
+  context: SearchContext,
+  initialLayout: Layout,
+): Candidate {
+  const candidates = refineLayout(context, initialLayout, {
+    runCount: SMALL_GROUP_RUN_COUNT,
+    stepsPerRun: context.space.courtSlotCount,
+    candidateCount: SMALL_GROUP_CANDIDATE_COUNT,
+  });
+  const maxScore = candidates[0].score + LOOK_AHEAD_TOLERANCE;
+  const preferredCandidates = preferCycleCompletion(
+    request,
+    candidates.filter((candidate) => candidate.score <= maxScore),
+    LOOK_AHEAD_CANDIDATE_COUNT,
   );
-  return selectLowestTotal(request, lookAheadCandidates, random).lineup;
+  return selectLowestTotal(request, preferredCandidates, context.random);
 }
 
 /**
@@ -51,25 +72,27 @@ function searchSmallGroup(
  * only on `request` and `random`. docs/pairing.md describes the method.
  *
  * @returns `null` when `request.excludedMatchups` holds every valid set of matchups.
- * @throws RangeError if `request.players` cannot fill one court.
+ * @throws RangeError if the players without a forced rest cannot fill one court.
  */
 export function generateRound(request: PairingRequest, random: RandomSource): Lineup | null {
-  const space = createSearchSpace(request);
-  const candidates = createCandidates(space, random);
-  if (candidates.length === 0) {
+  const context = createSearchContext(request, random);
+  const initialLayout = findInitialLayout(context);
+  if (initialLayout === null) {
     return null;
   }
-  return request.players.length <= SMALL_GROUP_MAX_PLAYER_COUNT
-    ? searchSmallGroup(request, space, candidates, random)
-    : searchLargeGroup(space, candidates);
+  const { matchups } =
+    request.players.length <= SMALL_GROUP_MAX_PLAYER_COUNT
+      ? searchSmallGroup(request, context, initialLayout)
+      : searchLargeGroup(context, initialLayout);
+  return createLineup(request, orderMatchupsByCourt(request, matchups));
 }
 
 /**
  * Whether at least two valid sets of matchups exist, ignoring `request.excludedMatchups`.
  *
- * @throws RangeError if `request.players` cannot fill one court.
+ * @throws RangeError if the players without a forced rest cannot fill one court.
  */
 export function hasAlternativeLineup(request: PairingRequest): boolean {
-  const [, secondSlots] = enumerateSlots(createSearchSpace(request));
-  return secondSlots !== undefined;
+  const [, secondLayout] = enumerateLayouts(createSearchSpace(request));
+  return secondLayout !== undefined;
 }

@@ -1,3 +1,4 @@
+import { clonePairMatrix, createPairMatrix } from "./pairMatrix";
 import type { FixedPair, Matchup, Mode, PairHistory, PairingPlayer, PairMatrix } from "./types";
 
 export interface PartnershipCounts {
@@ -5,32 +6,24 @@ export interface PartnershipCounts {
   possibleCount: number;
 }
 
-function createMatrix<Cell>(size: number, initialValue: Cell): PairMatrix<Cell> {
-  return Array.from({ length: size }, () => new Array<Cell>(size).fill(initialValue));
-}
-
-function cloneMatrix<Cell>(matrix: PairMatrix<Cell>): PairMatrix<Cell> {
-  return matrix.map((row) => row.slice());
-}
-
 export function createPairHistory(playerCount: number): PairHistory {
   return {
     roundCount: 0,
     partnerResetCount: 0,
-    partnerCount: createMatrix(playerCount, 0),
-    opponentCount: createMatrix(playerCount, 0),
-    lastPartnerRound: createMatrix(playerCount, null),
-    lastOpponentRound: createMatrix(playerCount, null),
+    partnerCount: createPairMatrix(playerCount),
+    opponentCount: createPairMatrix(playerCount),
+    lastPartnerRound: createPairMatrix(playerCount),
+    lastOpponentRound: createPairMatrix(playerCount),
   };
 }
 
 export function clonePairHistory(history: PairHistory): PairHistory {
   return {
     ...history,
-    partnerCount: cloneMatrix(history.partnerCount),
-    opponentCount: cloneMatrix(history.opponentCount),
-    lastPartnerRound: cloneMatrix(history.lastPartnerRound),
-    lastOpponentRound: cloneMatrix(history.lastOpponentRound),
+    partnerCount: clonePairMatrix(history.partnerCount),
+    opponentCount: clonePairMatrix(history.opponentCount),
+    lastPartnerRound: clonePairMatrix(history.lastPartnerRound),
+    lastOpponentRound: clonePairMatrix(history.lastOpponentRound),
   };
 }
 
@@ -59,7 +52,7 @@ export function recordMatchups(history: PairHistory, matchups: Matchup[]): void 
 }
 
 /** True for only one order of `first` and `second`, so that each team is counted once. */
-export function isValidTeam(mode: Mode, first: PairingPlayer, second: PairingPlayer): boolean {
+function isValidTeam(mode: Mode, first: PairingPlayer, second: PairingPlayer): boolean {
   if (mode === "mixed") {
     return first.gender === "M" && second.gender === "F";
   }
@@ -68,8 +61,25 @@ export function isValidTeam(mode: Mode, first: PairingPlayer, second: PairingPla
 
 /** Teams that hold a member of a fixed pair do not count toward the partner cycle. */
 function filterCyclePlayers(players: PairingPlayer[], fixedPairs: FixedPair[]): PairingPlayer[] {
-  const fixedIndexes = fixedPairs.flat();
-  return players.filter((player) => !fixedIndexes.includes(player.index));
+  return players.filter((player) => !fixedPairs.some((pair) => pair.includes(player.index)));
+}
+
+/** Lists the player indexes of each team that counts toward the partner cycle. */
+export function listValidTeams(
+  mode: Mode,
+  players: PairingPlayer[],
+  fixedPairs: FixedPair[],
+): number[][] {
+  const cyclePlayers = filterCyclePlayers(players, fixedPairs);
+  const teams: number[][] = [];
+  for (const first of cyclePlayers) {
+    for (const second of cyclePlayers) {
+      if (isValidTeam(mode, first, second)) {
+        teams.push([first.index, second.index]);
+      }
+    }
+  }
+  return teams;
 }
 
 /** Counts the valid teams among `players`, and those with a non-zero `partnerCount`. */
@@ -79,11 +89,8 @@ export function countPartnerships(
   players: PairingPlayer[],
   fixedPairs: FixedPair[],
 ): PartnershipCounts {
-  const cyclePlayers = filterCyclePlayers(players, fixedPairs);
-  const teamCounts = cyclePlayers.flatMap((first) =>
-    cyclePlayers
-      .filter((second) => isValidTeam(mode, first, second))
-      .map((second) => partnerCount[first.index][second.index]),
+  const teamCounts = listValidTeams(mode, players, fixedPairs).map(
+    ([firstIndex, secondIndex]) => partnerCount[firstIndex][secondIndex],
   );
   return {
     playedCount: teamCounts.filter((count) => count > 0).length,
@@ -123,7 +130,7 @@ export function resetPartnersIfComplete(
     mode !== "singles" &&
     isPartnerCycleComplete(history, mode, filterCyclePlayers(players, fixedPairs))
   ) {
-    history.partnerCount = createMatrix(history.partnerCount.length, 0);
+    history.partnerCount = createPairMatrix(history.partnerCount.length);
     history.partnerResetCount += 1;
   }
 }

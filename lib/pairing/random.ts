@@ -11,17 +11,35 @@ export function getUuidSeed(uuid: string): number {
 
 export function createRandomSource(seed: number): RandomSource {
   const generator = xoroshiro128plus(seed);
+  // Without a jump, the first outputs are nearly the same for every seed.
+  generator.jump();
   return () => uniformFloat32(generator);
+}
+
+/** Returns an integer in the range [0, `length`). */
+export function getRandomIndex(length: number, random: RandomSource): number {
+  // `| 0` truncates without the call to `Math.floor`, which an interpreter cannot inline.
+  return (random() * length) | 0;
+}
+
+/** Shuffles the items in the range [`startIndex`, `endIndex`) in place. */
+export function shuffleRange<Item>(
+  items: Item[],
+  startIndex: number,
+  endIndex: number,
+  random: RandomSource,
+): void {
+  for (let index = endIndex - 1; index > startIndex; index--) {
+    const otherIndex = startIndex + getRandomIndex(index - startIndex + 1, random);
+    const item = items[index];
+    items[index] = items[otherIndex];
+    items[otherIndex] = item;
+  }
 }
 
 /** Returns a shuffled copy. lodash's `shuffle` reads `Math.random` and cannot be seeded. */
 export function shuffleItems<Item>(items: Item[], random: RandomSource): Item[] {
-  const shuffled = items.slice();
-  for (let index = shuffled.length - 1; index > 0; index--) {
-    const otherIndex = Math.floor(random() * (index + 1));
-    const item = shuffled[index];
-    shuffled[index] = shuffled[otherIndex];
-    shuffled[otherIndex] = item;
-  }
-  return shuffled;
+  const shuffledItems = items.slice();
+  shuffleRange(shuffledItems, 0, items.length, random);
+  return shuffledItems;
 }

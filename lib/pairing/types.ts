@@ -14,6 +14,14 @@ export interface PairingPlayer {
   rested: number;
   /** The number of consecutive rests that end with the previous round. */
   restStreak: number;
+  /** The number of consecutive games that end with the previous round. */
+  playStreak: number;
+  /** Whether the player has rested since their first round or their latest absence. */
+  hasRestedSinceArrival: boolean;
+  /** The court number of the player's latest game. */
+  lastCourt: number | null;
+  /** The number of consecutive games on `lastCourt` that end with the previous round. */
+  courtStreak: number;
 }
 
 export interface Matchup {
@@ -33,6 +41,12 @@ export interface Lineup {
   restingIndexes: number[];
 }
 
+/** The matchups of one possible round, before they have courts. A lower score is better. */
+export interface Candidate {
+  matchups: Matchup[];
+  score: number;
+}
+
 /** The indexes of two players who are partners whenever both play. */
 export type FixedPair = [number, number];
 
@@ -46,8 +60,10 @@ export interface PairHistory {
   /** Counts only the rounds since the last partner reset. */
   partnerCount: PairMatrix<number>;
   opponentCount: PairMatrix<number>;
-  lastPartnerRound: PairMatrix<number | null>;
-  lastOpponentRound: PairMatrix<number | null>;
+  /** 0 for two players who have never been partners. */
+  lastPartnerRound: PairMatrix<number>;
+  /** 0 for two players who have never been opponents. */
+  lastOpponentRound: PairMatrix<number>;
 }
 
 export interface PairingRequest {

@@ -1,6 +1,8 @@
-// Lists the valid layouts lazily. No branch is a dead end, so each layout takes little work.
+// Lists the valid layouts lazily: who plays, then their teams, then the matchups. Every partial
+// choice extends to a valid layout, so the work for each layout is small at any group size.
+import type { Layout } from "./layout";
 import type { SearchSpace } from "./searchSpace";
-import type { Selection } from "./selection";
+import type { Selection } from "../selection";
 
 function* enumerateCombinations(items: number[], size: number): Generator<number[]> {
   if (size === 0) {
@@ -57,16 +59,17 @@ function* enumerateTeams(space: SearchSpace, queues: number[][]): Generator<numb
   );
   const fixedIndexes = fixedTeams.flat();
   const freeIndexes = playingIndexes.filter((playerIndex) => !fixedIndexes.includes(playerIndex));
+  // In Mixed Doubles the men come first in `freeIndexes`, and each takes a partner from the women.
   const lastQueue = queues[queues.length - 1];
   for (const teams of enumeratePairings(freeIndexes, (index) => lastQueue.includes(index))) {
     yield [...fixedTeams, ...teams];
   }
 }
 
-/** Yields the slots of each valid set of matchups exactly once. */
-export function* enumerateSlots(space: SearchSpace): Generator<number[]> {
-  const tiedIndexes = space.selections.flatMap((selection) => selection.tiedIndexes);
-  for (const queues of enumeratePlayingIndexes(space.selections)) {
+/** Yields one layout for each valid set of matchups, including the excluded sets. */
+export function* enumerateLayouts(space: SearchSpace): Generator<Layout> {
+  const tiedIndexes = space.queues.flatMap((queue) => queue.tiedIndexes);
+  for (const queues of enumeratePlayingIndexes(space.queues)) {
     for (const teams of enumerateTeams(space, queues)) {
       for (const matchups of enumeratePairings(teams)) {
         const courtSlots = matchups.flat(2);
