@@ -109,7 +109,7 @@ test("puts no two of 16 doubles players on one court twice in 3 rounds", () => {
   ).toHaveLength(50);
 });
 
-test("keeps a player of 14 on one of 3 courts for a third round at most once a session on average", () => {
+test("averages at most one court streak a session for 14 players on 3 courts", () => {
   const schedules = generateSchedules(
     "doubles",
     { playerCount: 14, courtCount: 3, roundCount: 10 },
@@ -117,6 +117,16 @@ test("keeps a player of 14 on one of 3 courts for a third round at most once a s
   );
 
   expect(sumScenarioMeans("doubles", [schedules]).courtStreaks).toBeLessThanOrEqual(1);
+});
+
+test("repeats at most 11 opponents of 16 men and 16 women in 12 rounds on average", () => {
+  const schedules = generateSchedules(
+    "mixed",
+    { playerCount: 32, courtCount: 8, roundCount: 12 },
+    40,
+  );
+
+  expect(sumScenarioMeans("mixed", [schedules]).opponents).toBeLessThanOrEqual(11);
 });
 
 const SCENARIOS = { club: clubScenarios, long: longScenarios };

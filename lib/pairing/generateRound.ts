@@ -12,7 +12,7 @@ import { createSearchSpace } from "./search/searchSpace";
 import { refineLayout } from "./search/tabuSearch";
 import type { Candidate, Lineup, PairingRequest } from "./types";
 
-/** With at most this many players, a session includes most pairs, so rounds constrain each other. */
+/** A session of this many players includes most pairs, so each round constrains the next. */
 const SMALL_GROUP_MAX_PLAYER_COUNT = 16;
 /** Many short runs give the look-ahead dissimilar candidates to compare. */
 const SMALL_GROUP_RUN_COUNT = 24;
@@ -27,6 +27,8 @@ const LARGE_GROUP_RUN_COUNT = 2;
 const LARGE_GROUP_RETRY_RUN_COUNT = 4;
 /** The number of swaps that one run scores, which bounds its duration at any group size. */
 const LARGE_GROUP_SWAPS_PER_RUN = 4000;
+/** With few slots, the fixed cost of a step dominates the cost of its swaps. */
+const LARGE_GROUP_MAX_STEPS_PER_RUN = 500;
 
 function refineLargeGroup(
   context: SearchContext,
@@ -34,7 +36,10 @@ function refineLargeGroup(
   runCount: number,
 ): Candidate {
   const swapsPerStep = context.space.slotCount / context.space.queues.length;
-  const stepsPerRun = Math.floor(LARGE_GROUP_SWAPS_PER_RUN / swapsPerStep);
+  const stepsPerRun = Math.min(
+    LARGE_GROUP_MAX_STEPS_PER_RUN,
+    Math.floor(LARGE_GROUP_SWAPS_PER_RUN / swapsPerStep),
+  );
   return refineLayout(context, initialLayout, { runCount, stepsPerRun, candidateCount: 1 })[0];
 }
 

@@ -22,7 +22,7 @@ export function createLineup(
   };
 }
 
-/** Returns the request for the round after `lineup`, with the same players, courts and fixed pairs. */
+/** The request for the round after `lineup`, with the same players, courts and fixed pairs. */
 export function createNextRequest(request: PairingRequest, lineup: Lineup): PairingRequest {
   const { mode, courtNumbers, fixedPairs } = request;
   const players = request.players.map((player) => ({ ...player }));

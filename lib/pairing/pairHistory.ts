@@ -28,16 +28,16 @@ export function clonePairHistory(history: PairHistory): PairHistory {
 }
 
 function recordTeam(history: PairHistory, team: number[], opposingTeam: number[]): void {
-  for (const player of team) {
-    for (const partner of team) {
-      if (partner !== player) {
-        history.partnerCount[player][partner] += 1;
-        history.lastPartnerRound[player][partner] = history.roundCount;
+  for (const playerIndex of team) {
+    for (const partnerIndex of team) {
+      if (partnerIndex !== playerIndex) {
+        history.partnerCount[playerIndex][partnerIndex] += 1;
+        history.lastPartnerRound[playerIndex][partnerIndex] = history.roundCount;
       }
     }
-    for (const opponent of opposingTeam) {
-      history.opponentCount[player][opponent] += 1;
-      history.lastOpponentRound[player][opponent] = history.roundCount;
+    for (const opponentIndex of opposingTeam) {
+      history.opponentCount[playerIndex][opponentIndex] += 1;
+      history.lastOpponentRound[playerIndex][opponentIndex] = history.roundCount;
     }
   }
 }

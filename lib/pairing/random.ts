@@ -22,7 +22,10 @@ export function getRandomIndex(length: number, random: RandomSource): number {
   return (random() * length) | 0;
 }
 
-/** Shuffles the items in the range [`startIndex`, `endIndex`) in place. */
+/**
+ * Shuffles the items in the range [`startIndex`, `endIndex`) in place. lodash's `shuffle` reads
+ * `Math.random` and cannot be seeded.
+ */
 export function shuffleRange<Item>(
   items: Item[],
   startIndex: number,
@@ -35,11 +38,4 @@ export function shuffleRange<Item>(
     items[index] = items[otherIndex];
     items[otherIndex] = item;
   }
-}
-
-/** Returns a shuffled copy. lodash's `shuffle` reads `Math.random` and cannot be seeded. */
-export function shuffleItems<Item>(items: Item[], random: RandomSource): Item[] {
-  const shuffledItems = items.slice();
-  shuffleRange(shuffledItems, 0, items.length, random);
-  return shuffledItems;
 }

@@ -73,7 +73,7 @@ export interface PairingRequest {
   /** The active players. */
   players: PairingPlayer[];
   pairHistory: PairHistory;
-  /** Both members of each pair are in `players`. */
+  /** Disjoint valid teams whose members are both in `players`. Empty in Singles. */
   fixedPairs: FixedPair[];
   /** Players who rest whatever their priority: sit-outs, or the rests that Regenerate keeps. */
   forcedRestingIndexes: number[];

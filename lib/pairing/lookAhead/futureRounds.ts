@@ -6,7 +6,7 @@ import { createSearchContext } from "../search/searchContext";
 import { refineLayout } from "../search/tabuSearch";
 import type { Candidate, Mode, PairingRequest } from "../types";
 
-/** A deeper look-ahead adds more estimation error than information. */
+/** Bounds the work: 3 future rounds on one court, 2 on two courts, and otherwise 1. */
 const MIN_FUTURE_MATCHUP_COUNT = 3;
 /** Singles has no cycle completion check, so it needs a second round at any number of courts. */
 const SINGLES_FUTURE_ROUND_COUNT = 2;
@@ -49,7 +49,7 @@ function estimateTotalScore(
   return totalScore;
 }
 
-/** Returns the first candidate with the lowest total score over this round and the future rounds. */
+/** Returns the first candidate with the lowest total score over its round and the future ones. */
 export function selectLowestTotal(
   request: PairingRequest,
   candidates: Candidate[],

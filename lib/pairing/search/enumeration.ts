@@ -1,8 +1,8 @@
 // Lists the valid layouts lazily: who plays, then their teams, then the matchups. Every partial
 // choice extends to a valid layout, so the work for each layout is small at any group size.
+import type { Selection } from "../selection";
 import type { Layout } from "./layout";
 import type { SearchSpace } from "./searchSpace";
-import type { Selection } from "../selection";
 
 function* enumerateCombinations(items: number[], size: number): Generator<number[]> {
   if (size === 0) {

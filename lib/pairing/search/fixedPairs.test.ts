@@ -12,6 +12,9 @@ import {
   listTeams,
 } from "../testHelpers";
 import type { PairingRequest } from "../types";
+import { getMatchups } from "./layout";
+import { createRandomLayout } from "./randomLayouts";
+import { createSearchSpace } from "./searchSpace";
 
 function generateWithSeeds(request: PairingRequest) {
   return times(5, (seed) => generateLineup(request, createRandomSource(seed)));
@@ -19,6 +22,18 @@ function generateWithSeeds(request: PairingRequest) {
 
 describe.each(["doubles", "mixed"] as const)("in %s", (mode) => {
   const fixedPairs = buildFixedPairs(20);
+
+  test("makes a team of each fixed pair in a random layout", () => {
+    const space = createSearchSpace(
+      buildRequest({ mode, playerCount: 32, courtCount: 8, fixedPairs: buildFixedPairs(16) }),
+    );
+
+    const teams = listTeams(getMatchups(space, createRandomLayout(space, createRandomSource(1))));
+
+    expect(new Set(teams.map(createTeamKey))).toEqual(
+      new Set(buildFixedPairs(16).map(createTeamKey)),
+    );
+  });
 
   test.each([3, 8])("rests each of 20 fixed pairs together on %i courts", (courtCount) => {
     const lineups = generateLineups(

@@ -1,5 +1,5 @@
-import type { SearchSpace } from "./searchSpace";
 import type { Matchup } from "../types";
+import type { SearchSpace } from "./searchSpace";
 
 /**
  * The player index in each slot: a flat array, in which the search swaps without allocating. The
@@ -28,12 +28,13 @@ export function findCourtSlotIndex(
   return slotIndex < space.courtSlotCount ? slotIndex : -1;
 }
 
-export function getMatchups({ teamSize, courtSlotCount }: SearchSpace, layout: Layout): Matchup[] {
+export function getMatchups(space: SearchSpace, layout: Layout): Matchup[] {
+  const { teamSize, slotsPerMatchup, courtSlotCount } = space;
   const matchups: Matchup[] = [];
-  for (let slotIndex = 0; slotIndex < courtSlotCount; slotIndex += 2 * teamSize) {
+  for (let slotIndex = 0; slotIndex < courtSlotCount; slotIndex += slotsPerMatchup) {
     matchups.push({
       sideA: layout.slice(slotIndex, slotIndex + teamSize),
-      sideB: layout.slice(slotIndex + teamSize, slotIndex + 2 * teamSize),
+      sideB: layout.slice(slotIndex + teamSize, slotIndex + slotsPerMatchup),
     });
   }
   return matchups;

@@ -1,7 +1,7 @@
-import type { Layout } from "./layout";
 import { createPairMatrix } from "../pairMatrix";
-import type { SearchSpace } from "./searchSpace";
 import type { PairingRequest, PairMatrix } from "../types";
+import type { Layout } from "./layout";
+import type { SearchSpace } from "./searchSpace";
 
 /** Scores are integers in units of 1/64 point, because an interpreter allocates for a fraction. */
 export const POINT = 64;
@@ -14,7 +14,7 @@ const OPPONENT_COST = 3 * POINT;
 const REMATCH_COST = 50 * POINT;
 /** For a team from the previous round, which would otherwise cost 0 after a partner reset. */
 const CONSECUTIVE_TEAM_COST = 20 * POINT;
-/** For two players who have shared a court. A round has at most 48 pairs, so this only breaks ties. */
+/** For two players who have shared a court. With at most 48 pairs, this only breaks ties. */
 const SHARED_COURT_COST = 1;
 /** For a member of a fixed pair who has another partner. */
 const SEPARATED_MEMBER_COST = 1000 * POINT;

@@ -9,7 +9,7 @@ export interface ScoredLayout {
   score: number;
 }
 
-/** Updates the cached scores of the matchup that holds `changedSlotIndex`, if it is a court slot. */
+/** Updates the cached scores of the matchup that holds `changedSlotIndex`, if there is one. */
 export function rescoreMatchup(
   { space, scoreSlot }: SearchContext,
   scoredLayout: ScoredLayout,

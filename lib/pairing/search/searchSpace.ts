@@ -54,7 +54,7 @@ function assignSlots(selections: Selection[], courtSlotCount: number): QueueSlot
   });
 }
 
-/** The slots to which the player in court slot `slotIndex` may move. Only a tied player may rest. */
+/** The slots to which the player in court slot `slotIndex` may move. Only tied players rest. */
 export function listAllowedSlots(
   { queues }: SearchSpace,
   slotIndex: number,

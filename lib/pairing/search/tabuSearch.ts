@@ -2,13 +2,13 @@
 // The changed slots are then tabu: for a few steps, the search moves other players.
 import { getRandomIndex } from "../random";
 import type { Candidate } from "../types";
-import { getMatchups, type Layout } from "./layout";
+import { findBestSwapTarget } from "./bestSwap";
+import { getMatchups, swapSlots, type Layout } from "./layout";
 import { addLayout, createLayoutPool, type LayoutPool } from "./layoutPool";
 import { createRandomLayout } from "./randomLayouts";
 import { scoreLayout } from "./score";
 import { createScoredLayout, rescoreMatchup } from "./scoredLayout";
 import type { SearchContext } from "./searchContext";
-import { applyBestSwap } from "./swaps";
 
 export interface SearchLimits {
   /** The first run starts from the initial layout, and each other from a random layout. */
@@ -59,7 +59,9 @@ function runTabuSearch(
       lastTabuSteps,
       step,
     );
-    for (const slotIndex of applyBestSwap(context, scoredLayout, sourceSlotIndex)) {
+    const targetSlotIndex = findBestSwapTarget(context, scoredLayout, sourceSlotIndex);
+    swapSlots(layout, sourceSlotIndex, targetSlotIndex);
+    for (const slotIndex of [sourceSlotIndex, targetSlotIndex]) {
       lastTabuSteps[slotIndex] = step + tabuStepCount;
       rescoreMatchup(context, scoredLayout, slotIndex);
     }
