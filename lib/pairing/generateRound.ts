@@ -17,8 +17,10 @@ const SMALL_GROUP_MAX_PLAYER_COUNT = 16;
 /** Many short runs give the look-ahead dissimilar candidates to compare. */
 const SMALL_GROUP_RUN_COUNT = 24;
 const SMALL_GROUP_CANDIDATE_COUNT = 32;
-/** The most that the look-ahead may add to a round's score: less than one consecutive team. */
-const LOOK_AHEAD_TOLERANCE = 19 * POINT;
+/** The most that completing the partner cycle may add to the score of a round. */
+const CYCLE_COMPLETION_TOLERANCE = 19 * POINT;
+/** The most that a lower estimate for future rounds may add: three repeated opponents. */
+const FUTURE_ROUNDS_TOLERANCE = 9.5 * POINT;
 /** Each of these candidates costs one search for each future round. */
 const LOOK_AHEAD_CANDIDATE_COUNT = 8;
 
@@ -53,6 +55,11 @@ function searchLargeGroup(context: SearchContext, initialLayout: Layout): Candid
   return retryCandidate.score < candidate.score ? retryCandidate : candidate;
 }
 
+/** `candidates` are in ascending order of score. */
+function filterWithinTolerance(candidates: Candidate[], tolerance: number): Candidate[] {
+  return candidates.filter((candidate) => candidate.score <= candidates[0].score + tolerance);
+}
+
 function searchSmallGroup(
   request: PairingRequest,
   context: SearchContext,
@@ -63,13 +70,16 @@ function searchSmallGroup(
     stepsPerRun: context.space.courtSlotCount,
     candidateCount: SMALL_GROUP_CANDIDATE_COUNT,
   });
-  const maxScore = candidates[0].score + LOOK_AHEAD_TOLERANCE;
   const preferredCandidates = preferCycleCompletion(
     request,
-    candidates.filter((candidate) => candidate.score <= maxScore),
+    filterWithinTolerance(candidates, CYCLE_COMPLETION_TOLERANCE),
     LOOK_AHEAD_CANDIDATE_COUNT,
   );
-  return selectLowestTotal(request, preferredCandidates, context.random);
+  return selectLowestTotal(
+    request,
+    filterWithinTolerance(preferredCandidates, FUTURE_ROUNDS_TOLERANCE),
+    context.random,
+  );
 }
 
 /**

@@ -61,7 +61,11 @@ function isValidTeam(mode: Mode, first: PairingPlayer, second: PairingPlayer): b
 
 /** Teams that hold a member of a fixed pair do not count toward the partner cycle. */
 function filterCyclePlayers(players: PairingPlayer[], fixedPairs: FixedPair[]): PairingPlayer[] {
-  return players.filter((player) => !fixedPairs.some((pair) => pair.includes(player.index)));
+  if (fixedPairs.length === 0) {
+    return players;
+  }
+  const memberIndexes = fixedPairs.flat();
+  return players.filter((player) => !memberIndexes.includes(player.index));
 }
 
 /** Lists the player indexes of each team that counts toward the partner cycle. */
