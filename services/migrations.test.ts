@@ -5,7 +5,10 @@ import { listSessions } from "@/slices/sessionState";
 import { endSession } from "@/slices/sessionThunks";
 import version1Value from "@/test/fixtures/schemaVersion1.json";
 import version1ModesValue from "@/test/fixtures/schemaVersion1Modes.json";
+import version2Value from "@/test/fixtures/schemaVersion2.json";
 import { flushPromises, loadStoredValue } from "@/test/seededReduxStore";
+
+import { serializeState } from "./storedState";
 
 const VERSION_1_MAX_BYTES = 1_800_000;
 
@@ -56,4 +59,10 @@ describe.each([
     const { schemaVersion, sessions } = JSON.parse(store.value!);
     expect([schemaVersion, sessions.length]).toEqual([2, value.sessions.length]);
   });
+});
+
+test("loads and serialises every field of the schemaVersion 2 fixture", async () => {
+  const { reduxStore } = await loadStoredValue(JSON.stringify(version2Value));
+
+  expect(JSON.parse(serializeState(reduxStore.getState().session))).toEqual(version2Value);
 });

@@ -1,5 +1,6 @@
+import { applyRounds, buildRequest, parseMatchups } from "@/test/pairingRequests";
+
 import { orderMatchupsByCourt } from "./courtAssignment";
-import { applyRounds, buildRequest, parseMatchups } from "./testHelpers";
 
 const FIRST_REQUEST = buildRequest({ mode: "singles", playerCount: 6, courtNumbers: [1, 2] });
 

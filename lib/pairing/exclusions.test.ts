@@ -1,5 +1,3 @@
-import { generateRound, hasAlternativeLineup } from "./generateRound";
-import { createRandomSource } from "./random";
 import {
   applyRounds,
   buildFixedPairs,
@@ -8,7 +6,10 @@ import {
   generateLineup,
   parseMatchups,
   type RequestOptions,
-} from "./testHelpers";
+} from "@/test/pairingRequests";
+
+import { generateRound, hasAlternativeLineup } from "./generateRound";
+import { createRandomSource } from "./random";
 import type { Matchup, PairingRequest } from "./types";
 
 /** Ends a test in which the engine never returns `null`. */

@@ -8,8 +8,8 @@ import {
   type Schedule,
 } from "@/dev/benchmark/metrics";
 import longScenarios from "@/dev/benchmark/scenarios.json";
+import { buildRequest, generateLineups } from "@/test/pairingRequests";
 
-import { buildRequest, generateLineups } from "./testHelpers";
 import type { Mode } from "./types";
 
 interface SessionSize {

@@ -2,17 +2,17 @@ import countBy from "lodash/countBy";
 import intersection from "lodash/intersection";
 import times from "lodash/times";
 
-import { SessionDriver } from "@/test/SessionDriver";
-import { getRestDifference, listMatchKeys } from "@/test/sessionQueries";
-
-import { createRandomSource } from "./random";
 import {
   buildRequest,
   createTeamKey,
   generateLineup,
   generateLineups,
   listTeams,
-} from "./testHelpers";
+} from "@/test/pairingRequests";
+import { SessionDriver } from "@/test/SessionDriver";
+import { getRestDifference, listMatchKeys } from "@/test/sessionQueries";
+
+import { createRandomSource } from "./random";
 import type { Lineup } from "./types";
 
 function listTeamKeys({ matchups }: Lineup) {

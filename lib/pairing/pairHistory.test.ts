@@ -1,5 +1,6 @@
+import { applyRounds, buildRequest } from "@/test/pairingRequests";
+
 import { countPartnerships } from "./pairHistory";
-import { applyRounds, buildRequest } from "./testHelpers";
 
 const FIRST_REQUEST = buildRequest({ playerCount: 5, fixedPairs: [[0, 1]] });
 

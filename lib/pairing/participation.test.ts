@@ -1,5 +1,6 @@
+import { applyRounds, buildRequest } from "@/test/pairingRequests";
+
 import { recordAbsence } from "./participation";
-import { applyRounds, buildRequest } from "./testHelpers";
 
 const COURT_1 = "0 vs 1, 2 vs 3";
 const COURT_2 = "2 vs 3, 1 vs 0";

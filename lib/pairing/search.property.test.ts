@@ -4,6 +4,16 @@ import sortBy from "lodash/sortBy";
 import sumBy from "lodash/sumBy";
 import times from "lodash/times";
 
+import {
+  buildFixedPairs,
+  buildRequest,
+  createMatchupsKey,
+  createTeamKey,
+  generateLineup,
+  generateLineups,
+  listTeams,
+} from "@/test/pairingRequests";
+
 import { countCourtsInUse } from "./courts";
 import { hasAlternativeLineup } from "./generateRound";
 import { createNextRequest } from "./lineup";
@@ -14,15 +24,6 @@ import { POINT } from "./search/score";
 import { createSearchContext } from "./search/searchContext";
 import { createSearchSpace } from "./search/searchSpace";
 import { refineLayout } from "./search/tabuSearch";
-import {
-  buildFixedPairs,
-  buildRequest,
-  createMatchupsKey,
-  createTeamKey,
-  generateLineup,
-  generateLineups,
-  listTeams,
-} from "./testHelpers";
 import { MODES, type FixedPair, type Matchup, type Mode, type PairingRequest } from "./types";
 
 /** A reference implementation of the score in points, independent of the engine's cost table. */

@@ -13,7 +13,6 @@ import {
 import type { FixedPair, Mode, PairHistory, PairingPlayer, PairMatrix } from "@/lib/pairing/types";
 
 import { convertFixedPairs, convertRoundToLineup, createIndexLookup } from "./lineups";
-import { filterPlayersById } from "./players";
 import { listGeneratedPlayerIds, listRoundPlayerIds } from "./rounds";
 import type { Player, Session } from "./schema";
 
@@ -74,6 +73,7 @@ export function applyNextRoster(
 export function deriveCounters(session: Session): SessionCounters {
   const players = session.players.map(createPlayerCounters);
   const getIndex = createIndexLookup(players);
+  const getPlayer = (id: string): PlayerCounters => players[getIndex(id)];
   const pairHistory = createPairHistory(players.length);
   const partnerCycleIndexes: number[] = [];
   let latestCyclePartnerCount = pairHistory.partnerCount;
@@ -81,10 +81,10 @@ export function deriveCounters(session: Session): SessionCounters {
   for (const round of session.rounds) {
     const lineup = convertRoundToLineup(round, getIndex);
     const fixedPairs = convertFixedPairs(round.fixedPairs, getIndex);
-    const roster = filterPlayersById(players, listRoundPlayerIds(round));
+    const roster = listRoundPlayerIds(round).map(getPlayer);
     // A swap must not move the start of a partner cycle, which preceded it.
     const generatedRoster = round.swappedIds
-      ? filterPlayersById(players, listGeneratedPlayerIds(round))
+      ? listGeneratedPlayerIds(round).map(getPlayer)
       : roster;
     applyRestedOffsets(roster, pairHistory.roundCount);
     resetPartnersIfComplete(pairHistory, session.mode, generatedRoster, fixedPairs);

@@ -1,6 +1,5 @@
 import times from "lodash/times";
 
-import { createRandomSource } from "../random";
 import {
   applyRounds,
   buildFixedPairs,
@@ -10,7 +9,9 @@ import {
   generateLineup,
   generateLineups,
   listTeams,
-} from "../testHelpers";
+} from "@/test/pairingRequests";
+
+import { createRandomSource } from "../random";
 import type { PairingRequest } from "../types";
 import { getMatchups } from "./layout";
 import { createRandomLayout } from "./randomLayouts";

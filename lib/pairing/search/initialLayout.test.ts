@@ -1,9 +1,10 @@
 import minBy from "lodash/minBy";
 import times from "lodash/times";
 
+import { buildRequest, generateLineups } from "@/test/pairingRequests";
+
 import { createNextRequest } from "../lineup";
 import { createRandomSource } from "../random";
-import { buildRequest, generateLineups } from "../testHelpers";
 import { findInitialLayout } from "./initialLayout";
 import { createRandomLayout } from "./randomLayouts";
 import { scoreLayout } from "./score";

@@ -1,4 +1,5 @@
-import { applyRounds, buildRequest } from "../testHelpers";
+import { applyRounds, buildRequest } from "@/test/pairingRequests";
+
 import type { FixedPair } from "../types";
 import { createSlotScorer, POINT, scoreLayout } from "./score";
 import { createSearchSpace } from "./searchSpace";

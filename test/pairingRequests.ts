@@ -2,12 +2,18 @@
 import range from "lodash/range";
 import times from "lodash/times";
 
-import { generateRound } from "./generateRound";
-import { createLineup, createNextRequest } from "./lineup";
-import { createPairHistory } from "./pairHistory";
-import { createPairingPlayer } from "./participation";
-import { createRandomSource, type RandomSource } from "./random";
-import { GENDERS, type FixedPair, type Lineup, type Matchup, type PairingRequest } from "./types";
+import { generateRound } from "@/lib/pairing/generateRound";
+import { createLineup, createNextRequest } from "@/lib/pairing/lineup";
+import { createPairHistory } from "@/lib/pairing/pairHistory";
+import { createPairingPlayer } from "@/lib/pairing/participation";
+import { createRandomSource, type RandomSource } from "@/lib/pairing/random";
+import {
+  GENDERS,
+  type FixedPair,
+  type Lineup,
+  type Matchup,
+  type PairingRequest,
+} from "@/lib/pairing/types";
 
 export interface RequestOptions extends Partial<PairingRequest> {
   playerCount: number;
