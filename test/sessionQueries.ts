@@ -17,7 +17,7 @@ export function listMatchKeys(round: Round): string[] {
     .sort();
 }
 
-export function listActiveRestCounts(session: Session): number[] {
+function listActiveRestCounts(session: Session): number[] {
   return filterActivePlayers(deriveCounters(session).players).map((player) => player.rested);
 }
 

@@ -27,7 +27,7 @@ export function StatsOverview({ session, onPlayerPress }: StatsOverviewProps): R
           icon="cafe-outline"
           label="Max rest difference"
           value={maxRestDifference}
-          note={roundCount > 0 ? `among round ${roundCount}'s players` : undefined}
+          note={roundCount > 0 ? `for round ${roundCount}'s players` : undefined}
         />
       </Row>
       <SectionHeading title={`Players · ${players.length}`} />

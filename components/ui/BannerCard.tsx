@@ -37,15 +37,15 @@ export function BannerCard({
       </Svg>
       <Image aria-hidden source={require("../../assets/splash-dark.png")} style={styles.motif} />
       <View style={styles.content}>
-        <View style={styles.text}>
+        <View style={styles.titles}>
           <AppText variant="small" style={styles.caption}>
             {caption}
           </AppText>
           <AppText role="heading" variant="display" style={styles.title}>
             {title}
           </AppText>
-          <AppText style={styles.description}>{description}</AppText>
         </View>
+        <AppText style={styles.description}>{description}</AppText>
         {children}
       </View>
     </View>
@@ -61,9 +61,13 @@ const styles = StyleSheet.create({
     width: MOTIF_SIZE,
     height: MOTIF_SIZE,
   },
-  content: { gap: SPACING.lg, padding: SPACING.xl },
-  text: { gap: SPACING.xs, marginRight: MOTIF_SIZE - SPACING.xl },
+  content: { gap: SPACING.xs, padding: SPACING.xl },
+  titles: {
+    gap: SPACING.xs,
+    minHeight: MOTIF_SIZE - SPACING.xxl,
+    marginRight: MOTIF_SIZE - SPACING.xl,
+  },
   caption: { color: BANNER_COLORS.secondaryText, letterSpacing: 0.8, textTransform: "uppercase" },
   title: { color: BANNER_COLORS.text },
-  description: { color: BANNER_COLORS.secondaryText },
+  description: { color: BANNER_COLORS.secondaryText, marginBottom: SPACING.lg },
 });

@@ -44,7 +44,7 @@ export function getNameKey(name: string): string {
 }
 
 /** Equal for names that differ only in case and accents. */
-export function getSearchKey(name: string): string {
+function getSearchKey(name: string): string {
   return deburr(
     getNameKey(name)
       .normalize("NFKD")

@@ -83,7 +83,7 @@ describe("the maximum rest difference", () => {
 
     await openStats({ mode: "singles", playerCount: 3, rounds, leftIds: ["p3"] });
 
-    expect(listLabels(/^Max rest/)).toEqual(["Max rest difference: 1 among round 1's players"]);
+    expect(listLabels(/^Max rest/)).toEqual(["Max rest difference: 1 for round 1's players"]);
   });
 
   test("omits a player who left before the newest round", async () => {
@@ -91,7 +91,7 @@ describe("the maximum rest difference", () => {
 
     await openStats({ ...DEFINITION, rounds });
 
-    expect(listLabels(/^Max rest/)).toEqual(["Max rest difference: 1 among round 8's players"]);
+    expect(listLabels(/^Max rest/)).toEqual(["Max rest difference: 1 for round 8's players"]);
   });
 });
 
