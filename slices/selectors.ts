@@ -42,9 +42,11 @@ export function selectLastSwap(state: RootState): SwapRecord | undefined {
   return state.roundEdits.swaps.at(-1);
 }
 
+/** Serialises every session, so it must not depend on the regulars, which change during Setup. */
 export const selectHasStorageCapacity = createSelector(
-  [(state: RootState) => state.session],
-  (sessionState) => hasCapacityForNewSession(listSessions(sessionState)),
+  [selectActiveSession, selectSavedSessions],
+  (activeSession, savedSessions) =>
+    hasCapacityForNewSession(listSessions({ activeSession, savedSessions })),
 );
 
 export function selectIsSavingDisabled(state: RootState): boolean {

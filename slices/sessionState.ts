@@ -17,7 +17,10 @@ export const EMPTY_SESSION_STATE: SessionState = {
   regulars: [],
 };
 
-export function listSessions({ activeSession, savedSessions }: SessionState): Session[] {
+export function listSessions({
+  activeSession,
+  savedSessions,
+}: Omit<SessionState, "regulars">): Session[] {
   return activeSession ? [...savedSessions, activeSession] : savedSessions;
 }
 
