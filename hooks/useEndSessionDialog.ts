@@ -1,6 +1,6 @@
 import compact from "lodash/compact";
 
-import { selectActiveSession, selectIsSavingDisabled } from "@/slices/selectors";
+import { selectCurrentRound, selectIsSavingDisabled } from "@/slices/selectors";
 import { endSession, type EndSessionChoice } from "@/slices/sessionThunks";
 import { formatUnscoredMessage } from "@/utils/roundMessages";
 
@@ -16,7 +16,7 @@ export function useEndSessionDialog(): (title: string) => Promise<boolean> {
   const dispatch = useAppDispatch();
   const { showDialog } = useDevice();
   const isSavingDisabled = useAppSelector(selectIsSavingDisabled);
-  const round = useAppSelector(selectActiveSession)?.rounds.at(-1);
+  const round = useAppSelector(selectCurrentRound);
 
   function requestChoice(title: string): Promise<EndSessionChoice | null> {
     if (isSavingDisabled) {

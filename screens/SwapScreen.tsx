@@ -8,14 +8,14 @@ import { useAppDispatch } from "@/hooks/useAppDispatch";
 import { useAppSelector } from "@/hooks/useAppSelector";
 import { findPlayer, listTeamPlayers } from "@/lib/session/players";
 import type { ScreenProps } from "@/navigation/routes";
-import { selectActiveSession } from "@/slices/selectors";
+import { selectActiveSession, selectCurrentRound } from "@/slices/selectors";
 import { swapPlayers } from "@/slices/sessionThunks";
 
 export function SwapScreen({ navigation, route }: ScreenProps<"Swap">): ReactElement | null {
   const dispatch = useAppDispatch();
   const session = useAppSelector(selectActiveSession);
   const [selectedId, setSelectedId] = useState<string>();
-  const round = session?.rounds.at(-1);
+  const round = useAppSelector(selectCurrentRound);
   const match = round?.matches.find(({ court }) => court === route.params.court);
   if (!session || !round || !match) {
     return null;

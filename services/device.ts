@@ -27,7 +27,7 @@ export function createDevice(dependencies: DeviceDependencies): Device {
   return {
     ...dependencies,
     tapGuard,
-    // A repeated tap on a dialog button lands on the screen behind the dialog.
+    // A repeated tap on a dialog button reaches the screen behind the dialog.
     showDialog: (request) => dependencies.showDialog(request).finally(tapGuard.startBlocking),
   };
 }

@@ -1,6 +1,6 @@
 const REPEATED_TAP_INTERVAL_MS = 400;
 
-/** One guard serves every control, because a repeated tap can land on another screen. */
+/** One guard serves every control, because a repeated tap can reach another screen. */
 export interface TapGuard {
   isBlocking: () => boolean;
   startBlocking: () => void;

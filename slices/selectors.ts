@@ -2,7 +2,7 @@ import { createSelector, lruMemoize } from "@reduxjs/toolkit";
 
 import { hasCapacityForNewSession } from "@/lib/session/capacity";
 import { deriveCounters } from "@/lib/session/counters";
-import type { Person, Session } from "@/lib/session/schema";
+import type { Person, Round, Session } from "@/lib/session/schema";
 import { resolveSetup } from "@/lib/session/setup";
 import { deriveStats } from "@/lib/session/stats";
 import type { SwapRecord } from "@/lib/session/substitution";
@@ -12,6 +12,10 @@ import { listSessions } from "./sessionState";
 
 export function selectActiveSession(state: RootState): Session | null {
   return state.session.activeSession;
+}
+
+export function selectCurrentRound(state: RootState): Round | undefined {
+  return selectActiveSession(state)?.rounds.at(-1);
 }
 
 export function selectHasActiveSession(state: RootState): boolean {

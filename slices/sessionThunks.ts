@@ -9,7 +9,12 @@ import { createSession, type SessionSetup } from "@/lib/session/setup";
 import { canRevertSwap, canSwapPlayers } from "@/lib/session/substitution";
 
 import type { AppThunk } from "./reduxStore";
-import { selectActiveSession, selectLastSwap, selectRegulars } from "./selectors";
+import {
+  selectActiveSession,
+  selectCurrentRound,
+  selectLastSwap,
+  selectRegulars,
+} from "./selectors";
 import {
   addRegulars,
   addRound,
@@ -64,7 +69,7 @@ export function generateNextRound(roundNumber: number): AppThunk {
 export function regenerateRound(): AppThunk {
   return (dispatch, getState, { createUuid, getCurrentTime }) => {
     const session = selectActiveSession(getState());
-    const round = session?.rounds.at(-1);
+    const round = selectCurrentRound(getState());
     if (session && round && !hasResult(round) && findRegenerateBlocker(session, round) === null) {
       const shownRounds = getState().roundEdits.regeneration?.shownRounds ?? [];
       const random = createRandomSource(getUuidSeed(createUuid()));
@@ -77,8 +82,8 @@ export function regenerateRound(): AppThunk {
 /** Gives the court position of `playerId` in the current round to `otherId`, if that is valid. */
 export function swapPlayers(playerId: string, otherId: string): AppThunk {
   return (dispatch, getState) => {
-    const { players = [], rounds = [] } = selectActiveSession(getState()) ?? {};
-    const round = rounds.at(-1);
+    const players = selectActiveSession(getState())?.players ?? [];
+    const round = selectCurrentRound(getState());
     const [player, other] = [playerId, otherId].map((id) => findPlayer(players, id));
     if (round && player && other && canSwapPlayers(round, player, other)) {
       dispatch(addSwap({ playerId, otherId, roundBeforeSwap: round }));
@@ -88,7 +93,7 @@ export function swapPlayers(playerId: string, otherId: string): AppThunk {
 
 export function undoSwap(): AppThunk {
   return (dispatch, getState) => {
-    const round = selectActiveSession(getState())?.rounds.at(-1);
+    const round = selectCurrentRound(getState());
     const swap = selectLastSwap(getState());
     if (round && swap && canRevertSwap(round, swap)) {
       dispatch(removeSwap(swap));

@@ -23,7 +23,7 @@ export interface BoardLayout {
   /** Includes the system font scale. */
   fontSize: number;
   rowHeight: number;
-  /** The room for a label, in em. */
+  /** The width available to a label, in em. */
   labelWidth: number;
 }
 

@@ -29,7 +29,7 @@ export interface NameSelection {
 }
 
 interface RegularListProps extends NameSelection {
-  /** Listed first, in this order. Ticking a row does not pin it, so that no row moves. */
+  /** Listed first, in this order. Selecting a row does not pin it, so that no row moves. */
   pinnedPeople: Person[];
 }
 

@@ -12,7 +12,7 @@ import type { Session } from "@/lib/session/schema";
 import type { RootNavigation } from "@/navigation/routes";
 import { formatCourtsInUse, MODE_NAMES } from "@/utils/format";
 
-/** At the default font size. With less room than this, the line wraps to a row of its own. */
+/** At the default font size. Below this width, the line wraps to a row of its own. */
 const MIN_WIDTH = 170;
 
 /** The mode, courts and resting count. A tap opens the choice of courts. */

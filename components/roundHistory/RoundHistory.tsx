@@ -3,6 +3,7 @@ import { useCallback, type ReactElement } from "react";
 
 import { EmptyState } from "@/components/ui/EmptyState";
 import { PinnedHeader } from "@/components/ui/PinnedHeader";
+import { findPlayer } from "@/lib/session/players";
 import type { Session } from "@/lib/session/schema";
 import type { RootNavigation, RoundHistoryRoute } from "@/navigation/routes";
 import { selectStats } from "@/slices/selectors";
@@ -30,9 +31,7 @@ export function RoundHistory({ session, route }: RoundHistoryProps): ReactElemen
   const sessionId = session.id;
   const { playerId } = route.params;
   const player =
-    playerId === undefined
-      ? undefined
-      : selectStats(session).players.find(({ id }) => id === playerId);
+    playerId === undefined ? undefined : findPlayer(selectStats(session).players, playerId);
   const openRound = useCallback(
     (roundNumber: number) => navigation.navigate("RoundDetail", { sessionId, roundNumber }),
     [navigation, sessionId],

@@ -35,14 +35,14 @@ function hasSwap(round: Round): boolean {
 }
 
 /** One singles match has no other layout, so there the resting players are chosen again. */
-function keepsRestingPlayers(session: Session, round: Round): boolean {
+function shouldKeepRestingPlayers(session: Session, round: Round): boolean {
   const isOneSinglesMatch = session.mode === "singles" && round.matches.length === 1;
   return !isOneSinglesMatch && !haveSettingsChanged(session, round);
 }
 
 function createRegenerateRequest(session: Session, round: Round): PairingRequest {
   const request = createNextRoundRequest(revertNewestRound(session));
-  return keepsRestingPlayers(session, round)
+  return shouldKeepRestingPlayers(session, round)
     ? { ...request, forcedRestingIndexes: round.restingIds.map(createIndexLookup(session.players)) }
     : request;
 }
@@ -69,17 +69,17 @@ export function findRegenerateRisk(round: Round, currentTime: Date): RegenerateR
   return ageMs > MAX_UNCONFIRMED_AGE_MS ? "hasStarted" : null;
 }
 
-/** Counts the teams of `layout` that partnered in this partner cycle or in the previous round. */
+/** Counts the teams of `round` that partnered in this partner cycle or in the previous round. */
 function countRepeatedTeams(
   session: Session,
   { pairHistory }: PairingRequest,
-  layout: Round,
+  round: Round,
 ): number {
   const { partnerCount, lastPartnerRound, roundCount } = pairHistory;
   const getIndex = createIndexLookup(session.players);
-  return layout.matches
+  return round.matches
     .flatMap(({ sideA, sideB }) => [sideA, sideB])
-    .filter((team) => team.length === 2 && !isFixedPair(layout.fixedPairs, team))
+    .filter((team) => team.length === 2 && !isFixedPair(round.fixedPairs, team))
     .map((team) => team.map(getIndex))
     .filter(
       ([first, second]) =>
@@ -98,26 +98,26 @@ export function createRegeneration(
 ): Regeneration {
   const previousSession = revertNewestRound(session);
   const getIndex = createIndexLookup(session.players);
-  const isKeepingRests = keepsRestingPlayers(session, round);
+  const isKeepingRests = shouldKeepRestingPlayers(session, round);
   const shownRounds = earlierRounds.includes(round) ? earlierRounds : [...earlierRounds, round];
   const validRounds = shownRounds.filter(
-    (layout) =>
-      !haveSettingsChanged(session, layout) &&
-      !hasSwap(layout) &&
-      (!isKeepingRests || xor(layout.restingIds, round.restingIds).length === 0),
+    (shownRound) =>
+      !haveSettingsChanged(session, shownRound) &&
+      !hasSwap(shownRound) &&
+      (!isKeepingRests || xor(shownRound.restingIds, round.restingIds).length === 0),
   );
 
   const request = createRegenerateRequest(session, round);
   const excludedMatchups = shownRounds.map(
-    (layout) => convertRoundToLineup(layout, getIndex).matchups,
+    (shownRound) => convertRoundToLineup(shownRound, getIndex).matchups,
   );
   const lineup = generateRound({ ...request, excludedMatchups }, random);
-  const layout = lineup
+  const selectedRound = lineup
     ? convertLineupToRound(previousSession, lineup, createdAt)
     : (validRounds[0] ?? createNextRound(previousSession, random, createdAt, request));
   // A player who came off in a swap still rests because of that swap.
   const swappedIds = isKeepingRests ? intersection(round.swappedIds, round.restingIds) : [];
-  const newRound = { ...layout, createdAt, swappedIds: omitIfEmpty(swappedIds) };
+  const newRound = { ...selectedRound, createdAt, swappedIds: omitIfEmpty(swappedIds) };
 
   const repeatCounts = [newRound, ...validRounds].map((candidate) =>
     countRepeatedTeams(session, request, candidate),
@@ -125,7 +125,7 @@ export function createRegeneration(
   return {
     round: newRound,
     shownRounds: lineup ? [...shownRounds, newRound] : [newRound],
-    hasWrapped: layout === validRounds[0],
+    hasWrapped: selectedRound === validRounds[0],
     extraRepeatCount: repeatCounts[0] - Math.min(...repeatCounts),
   };
 }

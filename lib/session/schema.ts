@@ -64,6 +64,7 @@ export const sessionSchema = z.object({
     .array(z.int().min(1).max(MAX_COURT_NUMBER))
     .min(MIN_COURT_COUNT)
     .max(MAX_COURT_COUNT),
+  /** Has no minimum length, because every player can be removed before the first round. */
   players: z.array(playerSchema).max(MAX_PLAYER_COUNT),
   rounds: z.array(roundSchema).max(MAX_ROUND_COUNT),
   /** The active players who sit out the next round. */
